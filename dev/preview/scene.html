@@ -1,0 +1,13 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Tallyho scene</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./sceneMain.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+export default defineConfig({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  server: { host: '127.0.0.1' },
+});

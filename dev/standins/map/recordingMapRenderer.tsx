@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+
+import type { MapRenderer } from '../../../src/platform/map';
+import type { FakeOfflineMaps } from '../fakeOfflineMaps';
+
+export function createRecordingMapRenderer(
+  _offlineMaps: FakeOfflineMaps,
+): MapRenderer {
+  return { MapView: () => <View /> };
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../../shared/hooks/createRequiredContext';
+import type { ReceiverService } from '../services/receiverService';
+
+export const [ReceiverServiceContext, useReceiverService] =
+  createRequiredContext<ReceiverService>('ReceiverServiceContext');

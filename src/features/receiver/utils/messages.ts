@@ -1,0 +1,37 @@
+import type { LatLon } from '../../../shared/types';
+
+/** Message 10 (own-ship) or 20 (traffic). */
+export interface AircraftReport extends LatLon {
+  /** 24-bit participant address. */
+  address: number;
+  /** 0 ADS-B, 1 self-assigned, 2 TIS-B with ICAO address, 3 TIS-B track number, 4 surface vehicle. */
+  addressType: number;
+  /** False when latitude, longitude and NIC are all 0. */
+  hasPosition: boolean;
+  /** Pressure altitude. */
+  altFt: number | null;
+  isAirborne: boolean;
+  isExtrapolated: boolean;
+  nic: number;
+  nacp: number;
+  gsKt: number | null;
+  vsFpm: number | null;
+  /** Null when `trackType` is `invalid`. */
+  trackDeg: number | null;
+  trackType: 'invalid' | 'trueTrack' | 'magneticHeading' | 'trueHeading';
+  emitterCategory: number;
+  /** Without padding, in the received letter case; null when blank. */
+  callsign: string | null;
+  emergencyCode: number;
+}
+
+/** Message 0x4C, or 0x65 with sub-ID 1. A field that is invalid or absent is null. */
+export interface AttitudeMessage {
+  pitchDeg: number | null;
+  rollDeg: number | null;
+  headingDeg: number | null;
+  isHeadingMagnetic: boolean;
+  slipDeg: number | null;
+  gLoad: number | null;
+  pressureAltFt: number | null;
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { createStyles } from '../theme/createStyles';
+import { BORDER_WIDTHS, RADII, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+
+interface AppDialogProps {
+  title: string;
+  message?: string;
+  /** Called for a tap on the backdrop and for Android's back button. Omit it to ignore both. */
+  onDismiss?(): void;
+  /** Further content and the buttons, stacked. It has no navigation context. */
+  children: ReactNode;
+}
+
+/** Shown while it is mounted. */
+export function AppDialog({
+  title,
+  message,
+  onDismiss,
+  children,
+}: AppDialogProps) {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Dialog
+        visible
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        style={styles.dialog}
+      >
+        <View style={styles.body}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message !== undefined && (
+              <AppText tone="textSecondary">{message}</AppText>
+            )}
+            {children}
+          </ScrollView>
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '94%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: RADII.sheet,
+    borderWidth: BORDER_WIDTHS.passive,
+    borderColor: colors.border,
+  },
+  // Paper gives the first child of a dialog a top margin.
+  body: { flexShrink: 1, marginTop: 0 },
+  content: { padding: SPACING.xl, gap: SPACING.md },
+}));

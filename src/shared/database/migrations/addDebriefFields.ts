@@ -1,0 +1,1 @@
+export const ADD_DEBRIEF_FIELDS: string[] = [];

@@ -1,0 +1,1 @@
+export const CREATE_FLIGHT_TABLES: string[] = [];

@@ -1,0 +1,22 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Handles Android's back button while the screen is focused. Null leaves it to the navigator. */
+export function useBackButton(onBack: (() => void) | null): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}

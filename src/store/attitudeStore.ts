@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+/** Each field is null from 1 s after its last valid value. */
+export interface Attitude {
+  /** Nose up is positive. */
+  pitchDeg: number | null;
+  /** Right wing down is positive. */
+  rollDeg: number | null;
+  headingDeg: number | null;
+  isHeadingMagnetic: boolean;
+  /** Ball to the right is positive. */
+  slipDeg: number | null;
+  gLoad: number | null;
+  pressureAltFt: number | null;
+  /** Monotonic time of the last message with a valid field. */
+  updatedAt: number;
+}
+
+interface AttitudeState {
+  /** Published on each tick; null once every field has expired. */
+  attitude: Attitude | null;
+}
+
+export const useAttitudeStore = create<AttitudeState>(() => ({
+  attitude: null,
+}));
