@@ -1,0 +1,55 @@
+import { appendFile, open, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type {
+  ExportFile,
+  FileExchange,
+  PickedFile,
+} from '../../src/platform/fileExchange';
+
+interface FilePaths {
+  /** What the picker returns. Without it, the user cancels. */
+  inputPath?: string;
+  /** Where a shared file is saved. */
+  outputPath?: string;
+}
+
+/** Files on disk, for command-line tools. */
+export class NodeFileExchange implements FileExchange {
+  constructor(private readonly paths: FilePaths) {}
+
+  async pickFile(): Promise<PickedFile | null> {
+    const { inputPath } = this.paths;
+    if (inputPath === undefined) {
+      return null;
+    }
+    const handle = await open(inputPath);
+    return {
+      name: path.basename(inputPath),
+      sizeBytes: (await handle.stat()).size,
+      async readChunk(offset, byteCount) {
+        const bytes = new Uint8Array(byteCount);
+        const { bytesRead } = await handle.read(bytes, 0, byteCount, offset);
+        return bytes.subarray(0, bytesRead);
+      },
+      releaseFile: () => handle.close(),
+    };
+  }
+
+  async createExportFile(fileName: string): Promise<ExportFile> {
+    const { outputPath } = this.paths;
+    if (outputPath === undefined) {
+      throw new Error(`outputPath is not set for fileName=${fileName}`);
+    }
+    // A failed export leaves an existing file at outputPath as it is.
+    const partialPath = `${outputPath}.partial`;
+    await writeFile(partialPath, '');
+    return {
+      appendText: text => appendFile(partialPath, text),
+      shareFile: () => rename(partialPath, outputPath),
+      deleteFile: () => rm(partialPath, { force: true }),
+    };
+  }
+
+  async clearTemporaryFiles() {}
+}
