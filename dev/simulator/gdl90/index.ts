@@ -1,0 +1,4 @@
+export * from './attitude';
+export * from './frame';
+export * from './reports';
+export * from './status';
