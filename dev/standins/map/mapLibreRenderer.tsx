@@ -1,10 +1,18 @@
-import { View } from 'react-native';
-
-import type { MapRenderer } from '../../../src/platform/map';
+import type { MapRenderer, MapViewProps } from '../../../src/platform/map';
 import type { FakeOfflineMaps } from '../fakeOfflineMaps';
+import { MapLibreView } from './MapLibreView';
+import { useMissingResource } from './useMissingResource';
 
 export function createMapLibreRenderer(
-  _offlineMaps: FakeOfflineMaps,
+  offlineMaps: FakeOfflineMaps,
 ): MapRenderer {
-  return { MapView: () => <View /> };
+  function MapView(props: MapViewProps) {
+    useMissingResource(offlineMaps, props);
+    const layers = props.sources.map(source => source.layers);
+    return (
+      <MapLibreView key={JSON.stringify([props.palette, layers])} {...props} />
+    );
+  }
+
+  return { MapView, ElevationSampler: () => null };
 }
