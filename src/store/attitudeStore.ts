@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
-/** Each field is null from 1 s after its last valid value. */
+export const ATTITUDE_TIMEOUT_MS = 1000;
+
+/** Each field is null from `ATTITUDE_TIMEOUT_MS` after its last valid value. */
 export interface Attitude {
   /** Nose up is positive. */
   pitchDeg: number | null;

@@ -1,10 +1,56 @@
-import type { ServicePlatform } from '../../../platform/platform';
+import { EventEmitter } from 'eventemitter3';
+
 import type { Service } from '../../../shared/types';
+import type { Ticker } from '../../../shared/utils/ticker';
+import { type Attitude, useAttitudeStore } from '../../../store/attitudeStore';
+import { publishChanges } from '../../../store/publishChanges';
+import type { ReceiverService } from '../../receiver/services/receiverService';
+import type { AttitudeMessage } from '../../receiver/utils/messages';
+import { createAttitudeMerger } from '../utils/attitudeMerger';
 
-export type AttitudeService = Service;
+interface AttitudeEvents {
+  /**
+   * The merged attitude after each message with a valid field (up to 25 Hz),
+   * for motion without React commits. Expiry is published only in the store.
+   */
+  attitude: [attitude: Attitude];
+}
 
-export function startAttitudeService(_dependencies: {
-  platform: ServicePlatform;
+export interface AttitudeService extends Service {
+  events: EventEmitter<AttitudeEvents>;
+  /** Null once every field has expired. */
+  getAttitude(nowMs: number): Attitude | null;
+}
+
+export function startAttitudeService({
+  ticker,
+  receiver,
+}: {
+  ticker: Ticker;
+  receiver: ReceiverService;
 }): AttitudeService {
-  return { stopService() {} };
+  const events = new EventEmitter<AttitudeEvents>();
+  const { addMessage, getAttitude } = createAttitudeMerger();
+
+  function handleMessage(message: AttitudeMessage, nowMs: number) {
+    addMessage(message, nowMs);
+    const attitude = getAttitude(nowMs);
+    if (attitude?.updatedAt === nowMs) {
+      events.emit('attitude', attitude);
+    }
+  }
+
+  receiver.events.on('attitude', handleMessage);
+  const unsubscribeTick = ticker.onTick(nowMs =>
+    publishChanges(useAttitudeStore, { attitude: getAttitude(nowMs) }),
+  );
+
+  return {
+    events,
+    getAttitude,
+    stopService() {
+      receiver.events.off('attitude', handleMessage);
+      unsubscribeTick();
+    },
+  };
 }

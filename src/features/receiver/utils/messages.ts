@@ -6,7 +6,7 @@ export interface AircraftReport extends LatLon {
   address: number;
   /** 0 ADS-B, 1 self-assigned, 2 TIS-B with ICAO address, 3 TIS-B track number, 4 surface vehicle. */
   addressType: number;
-  /** False when latitude, longitude and NIC are all 0. */
+  /** False when latitude, longitude and NIC are all 0, or the latitude is beyond a pole. */
   hasPosition: boolean;
   /** Pressure altitude. */
   altFt: number | null;
@@ -34,4 +34,39 @@ export interface AttitudeMessage {
   slipDeg: number | null;
   gLoad: number | null;
   pressureAltFt: number | null;
+}
+
+/** Message 0. */
+export interface Heartbeat {
+  isGpsValid: boolean;
+}
+
+/** Message 0x65 with sub-ID 0. */
+export interface DeviceId {
+  /** The long name, else the short name; null when both are blank. */
+  name: string | null;
+  /** The datum of message 11: sea level if true, else the WGS-84 ellipsoid. */
+  isGeometricAltitudeMsl: boolean;
+}
+
+/** Message 0x53. */
+export interface StratuxStatus {
+  firmwareMajor: number;
+  firmwareMinor: number;
+  hasPressureAltitude: boolean;
+  hasInertialSensor: boolean;
+  satelliteCount: number;
+}
+
+/** Receives the messages of a datagram in order. */
+export interface MessageHandler {
+  onHeartbeat(heartbeat: Heartbeat): void;
+  /** The 432 bytes of UAT header and application data, valid only during the call. */
+  onUplink(payload: Uint8Array): void;
+  onOwnShipReport(report: AircraftReport): void;
+  onGeometricAltitude(altFt: number): void;
+  onTrafficReport(report: AircraftReport): void;
+  onAttitude(message: AttitudeMessage): void;
+  onDeviceId(deviceId: DeviceId): void;
+  onStratuxStatus(status: StratuxStatus): void;
 }
