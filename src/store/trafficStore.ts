@@ -65,7 +65,7 @@ export interface DiscardedReportCounts {
   noPosition: number;
 }
 
-interface TrafficState {
+export interface TrafficState {
   /** Every tracked target: alerting ones first by level, then nearest first. */
   targets: Target[];
   /** `targets` without those that the altitude filter hides, in the same order. */

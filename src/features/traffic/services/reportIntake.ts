@@ -1,0 +1,84 @@
+import type { Clock } from '../../../platform/clock';
+import type { LatLon } from '../../../shared/types';
+import { computeDistanceNm } from '../../../shared/utils/geodesy';
+import { computeVariationDeg } from '../../../shared/utils/magneticVariation';
+import { MS_PER_MINUTE } from '../../../shared/utils/units';
+import type { Aircraft } from '../../../store/settingsSchema';
+import type { AircraftReport } from '../../receiver/utils/messages';
+import { buildObservation } from '../utils/observation';
+import { isAtOwnPosition } from '../utils/ownEcho';
+import { DiscardCounter } from './discardCounter';
+import { OwnIdentity } from './ownIdentity';
+import type { TargetTable } from './targetTable';
+import type { Situation, TargetTrack } from './targetTrack';
+
+/** The magnetic model is too slow to run for each report, and variation changes slowly. */
+const VARIATION_MAX_AGE_MS = MS_PER_MINUTE;
+
+/** Decides which traffic reports enter the table. */
+export class ReportIntake {
+  readonly discards = new DiscardCounter();
+  identity: OwnIdentity;
+
+  private variation = { valueDeg: 0, computedAtMs: -Infinity };
+
+  constructor(
+    private readonly table: TargetTable,
+    private readonly clock: Clock,
+    aircraft: Aircraft,
+  ) {
+    this.identity = new OwnIdentity(aircraft);
+  }
+
+  /** Removes the targets that turn out to be the new own aircraft. */
+  setOwnAircraft(aircraft: Aircraft) {
+    const { tailNumber, icaoHex } = this.identity.aircraft;
+    if (aircraft.tailNumber !== tailNumber || aircraft.icaoHex !== icaoHex) {
+      this.identity = new OwnIdentity(aircraft, this.identity);
+      this.table.removeMatchingTracks(({ target }, address) =>
+        this.identity.recognizeAircraft(address, target.callsign),
+      );
+    }
+  }
+
+  /** Returns the evaluated track, or null if the report is discarded. */
+  processReport(
+    report: AircraftReport,
+    situation: Situation,
+  ): TargetTrack | null {
+    const { nowMs, ownShip } = situation;
+    const observation = buildObservation(report, () =>
+      report.hasPosition ? this.getVariationDeg(ownShip ?? report, nowMs) : 0,
+    );
+    const { address, callsign } = observation;
+
+    if (this.identity.recognizeAircraft(address, callsign)) {
+      this.discards.countReport('ownIdentity', nowMs);
+      this.table.removeTrack(address);
+      if (ownShip && report.hasPosition) {
+        this.identity.recordDistance(computeDistanceNm(ownShip, report), nowMs);
+      }
+      return null;
+    }
+    if (!report.hasPosition) {
+      this.discards.countReport('noPosition', nowMs);
+      return null;
+    }
+    if (ownShip && isAtOwnPosition(observation, ownShip)) {
+      this.discards.countReport('ownPosition', nowMs);
+      this.table.retainTrack(address, nowMs);
+      return null;
+    }
+    return this.table.applyObservation(observation, situation);
+  }
+
+  private getVariationDeg(position: LatLon, nowMs: number): number {
+    if (nowMs - this.variation.computedAtMs >= VARIATION_MAX_AGE_MS) {
+      this.variation = {
+        valueDeg: computeVariationDeg(position, this.clock.getEpochMs()),
+        computedAtMs: nowMs,
+      };
+    }
+    return this.variation.valueDeg;
+  }
+}
