@@ -1,8 +1,5 @@
 import type { Clock } from '../../../platform/clock';
-import type { LatLon } from '../../../shared/types';
 import { computeDistanceNm } from '../../../shared/utils/geodesy';
-import { computeVariationDeg } from '../../../shared/utils/magneticVariation';
-import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import type { Aircraft } from '../../../store/settingsSchema';
 import type { AircraftReport } from '../../receiver/utils/messages';
 import { buildObservation } from '../utils/observation';
@@ -12,15 +9,10 @@ import { OwnIdentity } from './ownIdentity';
 import type { TargetTable } from './targetTable';
 import type { Situation, TargetTrack } from './targetTrack';
 
-/** The magnetic model is too slow to run for each report, and variation changes slowly. */
-const VARIATION_MAX_AGE_MS = MS_PER_MINUTE;
-
 /** Decides which traffic reports enter the table. */
 export class ReportIntake {
   readonly discards = new DiscardCounter();
   identity: OwnIdentity;
-
-  private variation = { valueDeg: 0, computedAtMs: -Infinity };
 
   constructor(
     private readonly table: TargetTable,
@@ -47,9 +39,7 @@ export class ReportIntake {
     situation: Situation,
   ): TargetTrack | null {
     const { nowMs, ownShip } = situation;
-    const observation = buildObservation(report, () =>
-      report.hasPosition ? this.getVariationDeg(ownShip ?? report, nowMs) : 0,
-    );
+    const observation = buildObservation(report, this.clock.getEpochMs());
     const { address, callsign } = observation;
 
     if (this.identity.recognizeAircraft(address, callsign)) {
@@ -70,15 +60,5 @@ export class ReportIntake {
       return null;
     }
     return this.table.applyObservation(observation, situation);
-  }
-
-  private getVariationDeg(position: LatLon, nowMs: number): number {
-    if (nowMs - this.variation.computedAtMs >= VARIATION_MAX_AGE_MS) {
-      this.variation = {
-        valueDeg: computeVariationDeg(position, this.clock.getEpochMs()),
-        computedAtMs: nowMs,
-      };
-    }
-    return this.variation.valueDeg;
   }
 }

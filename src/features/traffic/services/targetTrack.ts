@@ -62,17 +62,16 @@ export class TargetTrack {
   private readonly addressLabel: string;
   private callsign: string | null = null;
   private lastSeenMs = 0;
-  private isShadow: boolean;
+  /** Null until there is an own position to compare with. */
+  private isShadow: boolean | null = null;
   private alertLevel: Target['alertLevel'] = 'none';
   private reportedDistanceNm: number | null = null;
   private rangeSample: { distanceNm: number; timeMs: number } | null = null;
   private measuredRangeRateKt = 0;
 
   constructor(private observation: Observation, situation: Situation) {
-    const { ownShip } = situation;
     this.icaoHex = formatIcaoHex(observation.address);
     this.addressLabel = formatAddressLabel(observation.address);
-    this.isShadow = ownShip !== null && isShadowReport(observation, ownShip);
     this.target = this.applyObservation(observation, situation);
   }
 
@@ -97,6 +96,9 @@ export class TargetTrack {
 
   evaluateTarget(situation: Situation): Target {
     const { nowMs, ownShip, settings } = situation;
+    if (ownShip) {
+      this.isShadow ??= isShadowReport(this.observation, ownShip);
+    }
     const target = this.buildProjectedTarget(nowMs, settings.staleSec);
     if (ownShip) {
       this.addGeometry(target, ownShip);

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../../shared/types';
-import { normalizeDegrees } from '../../../shared/utils/angles';
+import { computeTrueTrackDeg } from '../../receiver/utils/computeTrueTrackDeg';
 import type { AircraftReport } from '../../receiver/utils/messages';
 import { parseCallsign } from './identity';
 
@@ -28,19 +28,9 @@ export interface Observation extends LatLon {
   isRingPoint: boolean;
 }
 
-function getTrueTrackDeg(
-  { trackDeg, trackType }: AircraftReport,
-  getVariationDeg: () => number,
-): number | null {
-  return trackDeg !== null && trackType === 'magneticHeading'
-    ? normalizeDegrees(trackDeg + getVariationDeg())
-    : trackDeg;
-}
-
-/** `getVariationDeg` is called only for a report with a magnetic heading. */
 export function buildObservation(
   report: AircraftReport,
-  getVariationDeg: () => number,
+  epochMs: number,
 ): Observation {
   const callsign = parseCallsign(report.callsign);
   const isRingPoint =
@@ -55,7 +45,7 @@ export function buildObservation(
     lon: report.lon,
     altFt: report.altFt,
     gsKt: isRingPoint || isSpeedUnknown ? null : report.gsKt,
-    trackDeg: isRingPoint ? null : getTrueTrackDeg(report, getVariationDeg),
+    trackDeg: isRingPoint ? null : computeTrueTrackDeg(report, epochMs),
     vsFpm: report.vsFpm,
     emitterCategory: report.emitterCategory,
     emergencyCode: report.emergencyCode,

@@ -3,6 +3,7 @@ import type { ClosestApproach } from '../../../store/trafficStore';
 
 const MINUTES_PER_HOUR = 60;
 const SECONDS_PER_HOUR = 3600;
+const MAX_STATIONARY_SPEED_KT = 5;
 
 interface Velocity {
   gsKt: number | null;
@@ -18,14 +19,12 @@ export interface RelativeMotion {
   verticalRateFpm: number;
 }
 
-/** A stationary aircraft needs no track. */
-function hasVelocity(
-  velocity: Velocity,
-): velocity is Velocity & { gsKt: number } {
-  return (
-    velocity.gsKt === 0 ||
-    (velocity.gsKt !== null && velocity.trackDeg !== null)
-  );
+/** Null if the velocity is unknown. A parked aircraft has a few knots of GPS noise and no track. */
+function getSpeedKt({ gsKt, trackDeg }: Velocity): number | null {
+  if (gsKt === null || trackDeg !== null) {
+    return gsKt;
+  }
+  return gsKt < MAX_STATIONARY_SPEED_KT ? 0 : null;
 }
 
 /** Null unless both horizontal velocities are known. An unknown vertical speed counts as level flight. */
@@ -34,16 +33,18 @@ export function computeRelativeMotion(
   target: Velocity,
   bearingDeg: number,
 ): RelativeMotion | null {
-  if (!hasVelocity(ownShip) || !hasVelocity(target)) {
+  const ownSpeedKt = getSpeedKt(ownShip);
+  const speedKt = getSpeedKt(target);
+  if (ownSpeedKt === null || speedKt === null) {
     return null;
   }
   const ownAngle = ((ownShip.trackDeg ?? 0) - bearingDeg) * RADIANS_PER_DEGREE;
   const angle = ((target.trackDeg ?? 0) - bearingDeg) * RADIANS_PER_DEGREE;
   return {
     rangeRateKt:
-      target.gsKt * Math.cos(angle) - ownShip.gsKt * Math.cos(ownAngle),
+      speedKt * Math.cos(angle) - ownSpeedKt * Math.cos(ownAngle),
     crossRateKt:
-      target.gsKt * Math.sin(angle) - ownShip.gsKt * Math.sin(ownAngle),
+      speedKt * Math.sin(angle) - ownSpeedKt * Math.sin(ownAngle),
     verticalRateFpm: (target.vsFpm ?? 0) - (ownShip.vsFpm ?? 0),
   };
 }
