@@ -1,6 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +26,7 @@ import { isOnboardingComplete } from '../../store/settingsSchema';
 import { useSettingsStore } from '../../store/settingsStore';
 import { renderWithBanner } from './BannerLayout';
 import { TabNavigator } from './TabNavigator';
+import { useKeepAwakeOnRoute } from './useKeepAwakeOnRoute';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -38,9 +42,21 @@ export function RootNavigator() {
   const isOnboarded = useSettingsStore(state =>
     isOnboardingComplete(state.settings),
   );
+  const container = useNavigationContainerRef();
+  const [routeName, setRouteName] = useState<string>();
+  useKeepAwakeOnRoute(routeName);
+
+  function updateRouteName() {
+    setRouteName(container.getCurrentRoute()?.name);
+  }
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={container}
+      theme={navigationTheme}
+      onReady={updateRouteName}
+      onStateChange={updateRouteName}
+    >
       <WindowInsetsContext value={insets}>
         <Portal.Host>
           <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -50,7 +50,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
           >
             <View style={[styles.icon, isSelected && styles.selectedIcon]}>
-              <Icon name={TAB_ICONS[name]} tone={tone} />
+              <View style={name === 'Ahrs' && styles.horizonIcon}>
+                <Icon name={TAB_ICONS[name]} tone={tone} />
+              </View>
             </View>
             <AppText variant="fixed" tone={tone} numberOfLines={1}>
               {t(`common.tabs.${name}`)}
@@ -91,5 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADII.full,
   },
+  // Turns a half-filled circle into a banked horizon.
+  horizonIcon: { transform: [{ rotate: '110deg' }] },
   selectedIcon: { backgroundColor: getTint(colors.accent) },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
-import { BORDER_WIDTHS, RADII, SPACING } from '../theme/metrics';
+import { BORDER_WIDTHS, RADII } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,9 +12,16 @@ interface StatusChipProps {
   textTone?: ColorName;
   dotTone?: ColorName;
   icon?: IconName;
+  isCompact?: boolean;
 }
 
-export function StatusChip({ text, textTone, dotTone, icon }: StatusChipProps) {
+export function StatusChip({
+  text,
+  textTone,
+  dotTone,
+  icon,
+  isCompact,
+}: StatusChipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -24,8 +31,7 @@ export function StatusChip({ text, textTone, dotTone, icon }: StatusChipProps) {
       )}
       {icon && <Icon name={icon} size="small" tone="textSecondary" />}
       <AppText
-        variant="caption"
-        weight="bold"
+        variant={isCompact ? 'fixed' : 'chip'}
         tone={textTone}
         numberOfLines={1}
         isNumeric
@@ -44,7 +50,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexShrink: 1,
     gap: 6,
     minHeight: 34,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     borderRadius: RADII.full,
     borderWidth: BORDER_WIDTHS.passive,
     borderColor: colors.border,

@@ -36,6 +36,8 @@ export function buildTypography(fontScale: number) {
     heading: { ...buildStyle(26, 'heavy', 1.2), letterSpacing: -0.5 },
     display: { ...buildStyle(36, 'heavy', 1.15), letterSpacing: -1 },
     mono: buildStyle(11.5, 'mono', 1.4),
+    /** For the chips of the top bar, which share one row at both font scales. */
+    chip: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },
     /** For tab labels and instrument marks, which have no room to grow. */
     fixed: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 16 },
   } satisfies Record<string, TextStyle>;

@@ -1,0 +1,149 @@
+import { i18n } from '../../../i18n';
+import type { ENGLISH } from '../../../i18n/en';
+import { computeClockPosition } from '../../../shared/utils/angles';
+import {
+  formatAltitudeHundreds,
+  formatDistanceNm,
+  formatNumber,
+} from '../../../shared/utils/format';
+import { roundToStep } from '../../../shared/utils/math';
+import type { Target } from '../../../store/trafficStore';
+import { getThreatLevel } from './targetAppearance';
+
+const TREND_THRESHOLD_FPM = 500;
+const COMPASS_POINTS = ['0', '1', '2', '3', '4', '5', '6', '7'] as const;
+
+type Catalogue = typeof ENGLISH.traffic;
+
+/** By GDL90 emergency code. */
+const EMERGENCY_KEYS: Partial<Record<number, keyof Catalogue['emergency']>> = {
+  1: 'general',
+  2: 'medical',
+  3: 'fuel',
+  4: 'radio',
+  5: 'interference',
+  6: 'downed',
+};
+
+/** By GDL90 emitter category. */
+const CATEGORY_KEYS: Partial<Record<number, keyof Catalogue['category']>> = {
+  1: 'light',
+  2: 'small',
+  3: 'large',
+  4: 'large',
+  5: 'heavy',
+  6: 'fast',
+  7: 'rotorcraft',
+  9: 'glider',
+  10: 'balloon',
+  11: 'parachutist',
+  12: 'ultralight',
+  14: 'drone',
+  15: 'space',
+  17: 'vehicle',
+  18: 'vehicle',
+  19: 'obstacle',
+  20: 'obstacle',
+  21: 'obstacle',
+};
+
+export function joinPhrases(...phrases: (string | null)[]): string {
+  return phrases.filter(Boolean).join(' · ');
+}
+
+export function getApproximationPrefix(isApproximate: boolean): string {
+  return isApproximate ? '~' : '';
+}
+
+export function getVerticalTrend({
+  vsFpm,
+  stale,
+}: Target): 'up' | 'down' | null {
+  if (stale || vsFpm === null || Math.abs(vsFpm) < TREND_THRESHOLD_FPM) {
+    return null;
+  }
+  return vsFpm > 0 ? 'up' : 'down';
+}
+
+/** "+05" or "~−12"; dashes when the relative altitude is unknown. */
+export function formatAltitudeTag(
+  { relAltFt }: Target,
+  isApproximate: boolean,
+): string {
+  return relAltFt === null
+    ? formatNumber(null)
+    : getApproximationPrefix(isApproximate) + formatAltitudeHundreds(relAltFt);
+}
+
+export function describeEmergency({ emergencyCode }: Target): string | null {
+  const key = EMERGENCY_KEYS[emergencyCode];
+  return key ? i18n.t(`traffic.emergency.${key}`) : null;
+}
+
+export function describeCategory({ emitterCategory }: Target): string {
+  return i18n.t(
+    `traffic.category.${CATEGORY_KEYS[emitterCategory] ?? 'unknown'}`,
+  );
+}
+
+/** The name beside a symbol. */
+export function formatTargetName(target: Target): string {
+  if (target.kind === 'shadow') {
+    return i18n.t('traffic.status.shadow');
+  }
+  return describeEmergency(target)
+    ? `${target.label} ${i18n.t('traffic.emergencyTag')}`
+    : target.label;
+}
+
+/** The alert level, or why the target is drawn differently; null for ordinary traffic. */
+export function describeStatus(target: Target): string | null {
+  const level = getThreatLevel(target);
+  if (level) {
+    return i18n.t(`traffic.level.${level}`);
+  }
+  if (target.stale) {
+    return i18n.t('traffic.status.stale');
+  }
+  return target.kind === 'airborne'
+    ? null
+    : i18n.t(`traffic.status.${target.kind}`);
+}
+
+/** A clock position, or a compass point while own-ship has no track. */
+export function describeDirection(
+  { bearingDeg }: Target,
+  ownTrackDeg: number | null,
+): string {
+  if (bearingDeg === null) {
+    return i18n.t('traffic.status.bearingless');
+  }
+  if (ownTrackDeg === null) {
+    const point = COMPASS_POINTS[Math.round(bearingDeg / 45) % 8];
+    return i18n.t(`traffic.compassPoint.${point}`);
+  }
+  return i18n.t('traffic.clockPosition', {
+    hour: computeClockPosition(bearingDeg, ownTrackDeg),
+  });
+}
+
+export function describeDistance(distanceNm: number | null): string {
+  return i18n.t('traffic.distance', { distance: formatDistanceNm(distanceNm) });
+}
+
+/** "400 ft above", to the nearest 100 ft. */
+export function describeHeight(
+  relAltFt: number | null,
+  isApproximate: boolean,
+): string {
+  if (relAltFt === null) {
+    return i18n.t('traffic.height.unknown');
+  }
+  const heightFt = roundToStep(Math.abs(relAltFt), 100);
+  if (heightFt === 0) {
+    return i18n.t(`traffic.height.${isApproximate ? 'aboutSame' : 'same'}`);
+  }
+  return i18n.t(`traffic.height.${relAltFt > 0 ? 'above' : 'below'}`, {
+    feet: getApproximationPrefix(isApproximate) + formatNumber(heightFt),
+  });
+}
