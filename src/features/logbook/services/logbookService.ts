@@ -11,6 +11,12 @@ import type {
   TrackPoint,
 } from '../utils/flight';
 import {
+  advanceLandingTally,
+  createLandingTally,
+  type LandingTally,
+  listLandingTimes,
+} from '../utils/landings';
+import {
   deleteFlight,
   listFlightIds,
   listFlightSummaries,
@@ -32,7 +38,10 @@ export interface Logbook {
 export interface FlightDetail {
   flight: FlightSummary;
   points: TrackPoint[];
+  /** One that began during the landing roll can be up to 15 s later than the last point. */
   alerts: FlightAlert[];
+  /** Found in the track, so their number can differ from an edited `landingCount`. */
+  landingTimes: number[];
 }
 
 /** Each method rejects if the database fails. Each change raises `useLogbookStore`'s revision. */
@@ -52,6 +61,29 @@ export interface LogbookService extends Service {
   joinWithPreviousFlight(flightId: string): Promise<void>;
 }
 
+async function readFlightDetail(
+  database: Database,
+  flightId: string,
+): Promise<FlightDetail | null> {
+  const flight = await readFlightSummary(database, flightId);
+  if (!flight) {
+    return null;
+  }
+  let tally: LandingTally | undefined;
+  // Tallied page by page, so that a long flight does not delay an alert.
+  const points = await readTrackPoints(database, flightId, page => {
+    for (const point of page) {
+      tally = advanceLandingTally(tally ?? createLandingTally(point), point);
+    }
+  });
+  return {
+    flight,
+    points,
+    alerts: await readAlerts(database, flightId),
+    landingTimes: tally ? listLandingTimes(tally, flight.landingAt) : [],
+  };
+}
+
 export function startLogbookService({
   database,
 }: {
@@ -63,14 +95,7 @@ export function startLogbookService({
       totals: await readLogbookTotals(database),
     }),
     readFlightSummary: flightId => readFlightSummary(database, flightId),
-    async readFlightDetail(flightId) {
-      const flight = await readFlightSummary(database, flightId);
-      if (!flight) {
-        return null;
-      }
-      const points = await readTrackPoints(database, flightId);
-      return { flight, points, alerts: await readAlerts(database, flightId) };
-    },
+    readFlightDetail: flightId => readFlightDetail(database, flightId),
     readAllFlights: () =>
       database.runTransaction(async transaction => {
         const flights = [];

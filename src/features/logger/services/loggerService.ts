@@ -1,17 +1,31 @@
 import { EventEmitter } from 'eventemitter3';
 
-import type { ServicePlatform } from '../../../platform/platform';
+import type { Clock } from '../../../platform/clock';
+import type { Database } from '../../../shared/database/database';
 import type { Service } from '../../../shared/types';
-import type { TrackPoint } from '../../logbook/utils/flight';
+import type { Ticker } from '../../../shared/utils/ticker';
+import { MS_PER_MINUTE } from '../../../shared/utils/units';
+import { useLogbookStore } from '../../../store/logbookStore';
+import { useLoggerStore } from '../../../store/loggerStore';
+import type { OwnShip } from '../../../store/ownShipStore';
+import { useTrafficStore } from '../../../store/trafficStore';
+import { readFlight } from '../../logbook/services/flightRepository';
+import type { OwnShipService } from '../../ownship/services/ownShipService';
+import {
+  applyFix,
+  applyTime,
+  cancelContinuation,
+  computeStoredTime,
+  hasOpenFlight,
+  INITIAL_MACHINE,
+  type LoggerStep,
+} from '../utils/loggerMachine';
+import { FlightRecorder, type LoggerEvents } from './flightRecorder';
+import { FlightWriter } from './flightWriter';
 
-export interface LoggerEvents {
-  /** A takeoff. When slow flight was taken for a landing, the same id starts again. */
-  flightStart: [flightId: string];
-  /** Each recorded point, once and in order of time, after its `flightStart`. */
-  point: [point: TrackPoint];
-  /** The flight was completed, interrupted or discarded. */
-  flightEnd: [flightId: string];
-}
+export type { LoggerEvents };
+
+const RETRY_INTERVAL_MS = 2000;
 
 export interface LoggerService extends Service {
   events: EventEmitter<LoggerEvents>;
@@ -19,12 +33,130 @@ export interface LoggerService extends Service {
   flushWrites(): Promise<void>;
 }
 
-export function startLoggerService(_dependencies: {
-  platform: ServicePlatform;
-}): LoggerService {
+interface LoggerDependencies {
+  platform: { clock: Clock };
+  ticker: Ticker;
+  database: Database;
+  ownShip: Pick<OwnShipService, 'events'>;
+}
+
+export function startLoggerService({
+  platform: { clock },
+  ticker,
+  database,
+  ownShip,
+}: LoggerDependencies): LoggerService {
+  const events = new EventEmitter<LoggerEvents>();
+  const writer = new FlightWriter(database);
+  const recorder = new FlightRecorder(writer, events);
+  let machine = INITIAL_MACHINE;
+  let lastRetryMs = clock.getMonotonicMs();
+
+  function publishState() {
+    const { flight } = recorder;
+    let activeFlight = null;
+    if (flight?.state === 'airborne') {
+      const t = computeStoredTime(machine, clock.getMonotonicMs());
+      const minuteCount = Math.floor((t - flight.takeoffAt) / MS_PER_MINUTE);
+      activeFlight = { id: flight.id, durationMs: minuteCount * MS_PER_MINUTE };
+    }
+    const hasWriteError = writer.hasWriteError && writer.hasPendingWrites();
+    const published = useLoggerStore.getState();
+    if (
+      published.activeFlight?.id !== activeFlight?.id ||
+      published.activeFlight?.durationMs !== activeFlight?.durationMs ||
+      published.hasWriteError !== hasWriteError
+    ) {
+      useLoggerStore.setState({ activeFlight, hasWriteError });
+    }
+  }
+
+  function applyStep(step: LoggerStep) {
+    machine = step.machine;
+    if (!step.event) {
+      return;
+    }
+    recorder.recordEvent(step.event);
+    if (!writer.hasWriteError) {
+      writer.startFlush();
+    }
+    // Deleting and importing are blocked from the first write, not the next tick.
+    if (step.event.type !== 'track') {
+      publishState();
+    }
+  }
+
+  function handleFix(fix: OwnShip) {
+    const { lat, lon, gsKt, trackDeg, updatedAt: monotonicMs } = fix;
+    const epochMs = clock.getEpochMs() - clock.getMonotonicMs() + monotonicMs;
+    const altFt = fix.mslAltFt ?? fix.altFt;
+    applyStep(applyTime(machine, monotonicMs));
+    applyStep(
+      applyFix(machine, {
+        monotonicMs,
+        epochMs,
+        lat,
+        lon,
+        altFt,
+        gsKt,
+        trackDeg,
+      }),
+    );
+  }
+
+  function handleTick(nowMs: number) {
+    applyStep(applyTime(machine, nowMs));
+    if (writer.hasWriteError && nowMs - lastRetryMs >= RETRY_INTERVAL_MS) {
+      lastRetryMs = nowMs;
+      writer.startFlush();
+    }
+    publishState();
+  }
+
+  function recordAlerts() {
+    if (machine.lastFix && hasOpenFlight(machine)) {
+      recorder.recordTargets(
+        useTrafficStore.getState().targets,
+        machine.lastFix,
+        computeStoredTime(machine, clock.getMonotonicMs()),
+      );
+    }
+  }
+
+  /** A landed flight that was deleted, joined or replaced by an import cannot be continued. */
+  async function verifyLandedFlight() {
+    const { flight } = recorder;
+    if (
+      flight?.state !== 'complete' ||
+      !hasOpenFlight(machine) ||
+      writer.hasPendingWrites()
+    ) {
+      return;
+    }
+    const stored = await readFlight(database, flight.id).catch(() => null);
+    const isUnchanged =
+      stored?.takeoffAt === flight.takeoffAt &&
+      stored.landingAt === flight.landingAt;
+    if (!isUnchanged && recorder.flight === flight) {
+      machine = cancelContinuation(machine);
+    }
+  }
+
+  ownShip.events.on('fix', handleFix);
+  const subscriptions = [
+    () => ownShip.events.off('fix', handleFix),
+    ticker.onTick(handleTick),
+    useTrafficStore.subscribe(recordAlerts),
+    useLogbookStore.subscribe(verifyLandedFlight),
+  ];
+  writer.startFlush();
+
   return {
-    events: new EventEmitter(),
-    flushWrites: async () => {},
-    stopService() {},
+    events,
+    async flushWrites() {
+      await writer.flushWrites();
+      publishState();
+    },
+    stopService: () => subscriptions.forEach(unsubscribe => unsubscribe()),
   };
 }

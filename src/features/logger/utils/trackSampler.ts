@@ -1,0 +1,61 @@
+import type { LatLon } from '../../../shared/types';
+import { computeTurnDeg } from '../../../shared/utils/angles';
+import { computeDistanceNm } from '../../../shared/utils/geodesy';
+import { MS_PER_HOUR } from '../../../shared/utils/units';
+import type { TrackSample } from '../../logbook/utils/flight';
+
+const POINT_INTERVAL_MS = 2000;
+const POINT_TURN_DEG = 10;
+const MAX_PLAUSIBLE_SPEED_KT = 1000;
+/** Allows for GPS noise, and for reports that arrive in a burst. */
+const POSITION_TOLERANCE_NM = 0.5;
+
+export interface LoggerFix extends LatLon {
+  monotonicMs: number;
+  /** The wall time at `monotonicMs`. */
+  epochMs: number;
+  altFt: number | null;
+  gsKt: number | null;
+  trackDeg: number | null;
+}
+
+export interface RecordedPoint extends TrackSample {
+  trackDeg: number | null;
+  /** From the previous point; 0 across a position jump. */
+  legDistanceNm: number;
+}
+
+export function isPositionJump(
+  from: LatLon,
+  to: LatLon,
+  elapsedMs: number,
+): boolean {
+  const reachNm = (MAX_PLAUSIBLE_SPEED_KT * elapsedMs) / MS_PER_HOUR;
+  return computeDistanceNm(from, to) > reachNm + POSITION_TOLERANCE_NM;
+}
+
+export function buildPoint(
+  fix: LoggerFix,
+  t: number,
+  previous: RecordedPoint | null,
+): RecordedPoint {
+  const { lat, lon, altFt, gsKt, trackDeg } = fix;
+  const legDistanceNm =
+    previous && !isPositionJump(previous, fix, t - previous.t)
+      ? computeDistanceNm(previous, fix)
+      : 0;
+  return { t, lat, lon, altFt, gsKt, trackDeg, legDistanceNm };
+}
+
+export function isPointDue(
+  previous: RecordedPoint,
+  point: RecordedPoint,
+): boolean {
+  return (
+    point.t - previous.t >= POINT_INTERVAL_MS ||
+    (previous.trackDeg !== null &&
+      point.trackDeg !== null &&
+      Math.abs(computeTurnDeg(previous.trackDeg, point.trackDeg)) >
+        POINT_TURN_DEG)
+  );
+}
