@@ -1,9 +1,8 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+    <!-- The window background is also the launch screen. -->
+    <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:windowBackground">@color/background</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
-
 </resources>
