@@ -4,6 +4,7 @@ import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import type { GeoJSONSource } from 'maplibre-gl';
 import workerText from 'maplibre-gl/dist/maplibre-gl-worker.mjs?raw';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ZOOM_LIMITS,
@@ -13,7 +14,6 @@ import {
 import { resolveCamera } from '../../../src/platform/mapCamera';
 import { useMeasuredSize } from '../../../src/shared/hooks/useMeasuredSize';
 import type { Palette } from '../../../src/shared/theme/colors';
-import { StyleSheet, View } from 'react-native';
 import { buildBasemapStyle } from './basemap';
 import { convertLayer } from './mapLibreLayers';
 

@@ -1,4 +1,5 @@
 import type { MapRenderer, MapViewProps } from '../../../src/platform/map';
+import { PlainMapView } from '../../../src/platform/plainMap/PlainMapView';
 import type { FakeOfflineMaps } from '../fakeOfflineMaps';
 import { MapLibreView } from './MapLibreView';
 import { useMissingResource } from './useMissingResource';
@@ -7,7 +8,10 @@ export function createMapLibreRenderer(
   offlineMaps: FakeOfflineMaps,
 ): MapRenderer {
   function MapView(props: MapViewProps) {
-    useMissingResource(offlineMaps, props);
+    const missingResource = useMissingResource(offlineMaps, props);
+    if (missingResource === 'token' || missingResource === 'style') {
+      return <PlainMapView {...props} />;
+    }
     const layers = props.sources.map(source => source.layers);
     return (
       <MapLibreView key={JSON.stringify([props.palette, layers])} {...props} />
