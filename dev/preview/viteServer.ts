@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { getErrorMessage } from '../../src/shared/utils/getErrorMessage';
+
 /** Serves the preview pages on 127.0.0.1. Port 0 takes a free port. */
 export async function startViteServer({ port }: { port: number }) {
   const { createServer } = await import('vite');
@@ -7,7 +9,14 @@ export async function startViteServer({ port }: { port: number }) {
     configFile: path.join(__dirname, 'vite.config.mts'),
     server: { port, strictPort: true },
   });
-  await server.listen();
+  try {
+    await server.listen();
+  } catch (error) {
+    await server.close();
+    throw new Error(
+      `Cannot serve on HTTP port ${port} (${getErrorMessage(error)}). Stop the program that uses it, or pass --port.`,
+    );
+  }
   const [baseUrl] = server.resolvedUrls?.local ?? [];
   return { server, baseUrl };
 }
