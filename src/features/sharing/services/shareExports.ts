@@ -1,0 +1,60 @@
+import { format as formatDate } from 'date-fns/format';
+
+import type { ServicePlatform } from '../../../platform/platform';
+import { shareTextFile } from '../../../shared/utils/shareTextFile';
+import type {
+  Flight,
+  FlightSummary,
+  TrackSample,
+} from '../../logbook/utils/flight';
+import { generateCsv } from '../utils/generateCsv';
+import { generateGpx } from '../utils/generateGpx';
+import { generateKml } from '../utils/generateKml';
+
+const MIME_TYPES = {
+  gpx: 'application/gpx+xml',
+  kml: 'application/vnd.google-earth.kml+xml',
+  csv: 'text/csv',
+};
+
+export type ExportFormat = keyof typeof MIME_TYPES;
+
+type SharingPlatform = Pick<ServicePlatform, 'clock' | 'files'>;
+
+function shareParts(
+  { files }: SharingPlatform,
+  baseName: string,
+  format: ExportFormat,
+  parts: Iterable<string>,
+): Promise<void> {
+  const fileName = `tallyho-${baseName}.${format}`;
+  return shareTextFile(
+    files,
+    { fileName, mimeType: MIME_TYPES[format] },
+    async writeText => {
+      for (const part of parts) {
+        await writeText(part);
+      }
+    },
+  );
+}
+
+export function shareFlight(
+  platform: SharingPlatform,
+  format: 'gpx' | 'kml',
+  flight: Flight,
+  points: TrackSample[],
+): Promise<void> {
+  const generateParts = format === 'gpx' ? generateGpx : generateKml;
+  // The name holds no label, which could contain a path separator.
+  const baseName = `flight-${formatDate(flight.takeoffAt, 'yyyy-MM-dd-HHmm')}`;
+  return shareParts(platform, baseName, format, generateParts(flight, points));
+}
+
+export function shareLogbook(
+  platform: SharingPlatform,
+  flights: FlightSummary[],
+): Promise<void> {
+  const date = formatDate(platform.clock.getEpochMs(), 'yyyy-MM-dd');
+  return shareParts(platform, `logbook-${date}`, 'csv', generateCsv(flights));
+}
