@@ -1,12 +1,18 @@
-const POLYNOMIAL = 0x1021;
+const POLYNOMIAL = 0x11021;
 
-const CRC_TABLE = Uint16Array.from({ length: 256 }, (_, highByte) => {
-  let remainder = highByte << 8;
-  for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
-    remainder = (remainder << 1) ^ (remainder & 0x8000 ? POLYNOMIAL : 0);
-  }
-  return remainder & 0xffff;
-});
+/** Entry `byte` is the remainder of `byte` shifted left by `bitCount` bits. */
+function buildRemainderTable(bitCount: number): Uint16Array {
+  return Uint16Array.from({ length: 256 }, (_, byte) => {
+    let remainder = byte;
+    for (let bitIndex = 0; bitIndex < bitCount; bitIndex++) {
+      remainder = (remainder << 1) ^ (remainder & 0x8000 ? POLYNOMIAL : 0);
+    }
+    return remainder;
+  });
+}
+
+const HIGH_BYTE_TABLE = buildRemainderTable(24);
+const LOW_BYTE_TABLE = buildRemainderTable(16);
 
 /**
  * The GDL90 CRC of `bytes` from `start` to `end` (exclusive). It shares its
@@ -18,10 +24,17 @@ export function computeCrc(
   start: number,
   end: number,
 ): number {
-  const table = CRC_TABLE;
-  let crc = 0;
-  for (let index = start; index < end; index++) {
-    crc = table[crc >> 8] ^ ((crc & 0xff) << 8) ^ bytes[index];
+  const highTable = HIGH_BYTE_TABLE;
+  const lowTable = LOW_BYTE_TABLE;
+  let index = start;
+  // Each step takes two bytes. A single first byte is its own remainder.
+  let crc = (end - start) % 2 === 1 ? bytes[index++] : 0;
+  for (; index < end; index += 2) {
+    crc =
+      highTable[crc >> 8] ^
+      lowTable[crc & 0xff] ^
+      (bytes[index] << 8) ^
+      bytes[index + 1];
   }
   return crc;
 }
