@@ -147,3 +147,18 @@ export function describeHeight(
     feet: getApproximationPrefix(isApproximate) + formatNumber(heightFt),
   });
 }
+
+/** Everything that a symbol shows, for a screen reader. */
+export function describeTarget(
+  target: Target,
+  ownShip: { trackDeg: number | null; isAltitudeApproximate: boolean },
+): string {
+  return joinPhrases(
+    target.label,
+    describeStatus(target),
+    describeEmergency(target),
+    describeDirection(target, ownShip.trackDeg),
+    describeDistance(target.distanceNm),
+    describeHeight(target.relAltFt, ownShip.isAltitudeApproximate),
+  );
+}

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../shared/components/AppText';
+import { OPACITIES } from '../../../shared/theme/metrics';
+import { useTheme } from '../../../shared/theme/theme';
+import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import { useDirectionDisplay } from '../../../store/hooks/useDirectionDisplay';
+import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
+import { useOwnShipStore } from '../../../store/ownShipStore';
+import { useSetting } from '../../../store/settingsStore';
+import type { Target } from '../../../store/trafficStore';
+import { SymbolPath } from '../../traffic/components/TargetSymbol';
+import { OWN_SHIP_PATH } from '../../traffic/utils/targetAppearance';
+import { buildSquare } from '../utils/boxes';
+import { listCornerBoxes } from '../utils/radarLayout';
+import { COMPASS_BAND_WIDTH, CompassLetters } from './CompassLetters';
+import { RadarFace } from './RadarFace';
+import { RadarSweep } from './RadarSweep';
+import { RadarTargets } from './RadarTargets';
+
+const OWN_SHIP_BOX = buildSquare({ x: 0, y: 0 }, 30);
+const RING_LABEL_SIZE = { width: 52, height: 20 };
+
+interface RadarDisplayProps {
+  size: Size;
+  rangeNm: number;
+  targets: Target[];
+  selectedIcaoHex: string | null;
+  onSelect(icaoHex: string | null): void;
+}
+
+/** Own-ship at the centre with its track up, or north up while it has no track. */
+export function RadarDisplay({
+  size,
+  rangeNm,
+  targets,
+  ...selection
+}: RadarDisplayProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const cautionNm = useSetting('cautionNm');
+  const warningNm = useSetting('warningNm');
+  const { offsetDeg } = useDirectionDisplay();
+  const ownShip = useFocusedStore(useOwnShipStore, state => state.ownShip);
+
+  const radius = Math.min(size.width, size.height) / 2 - COMPASS_BAND_WIDTH;
+  const view = { rangeNm, radius, upDeg: ownShip?.trackDeg ?? offsetDeg };
+  const cautionRadius = (cautionNm / rangeNm) * radius;
+  const ringLabelBox = {
+    ...RING_LABEL_SIZE,
+    x: 0,
+    y:
+      Math.max(cautionRadius, OWN_SHIP_BOX.height / 2) +
+      RING_LABEL_SIZE.height / 2,
+  };
+  const hasRingLabel =
+    ownShip !== null && ringLabelBox.y + RING_LABEL_SIZE.height < radius;
+
+  return (
+    <View style={[styles.display, size, !ownShip && styles.dimmed]}>
+      <RadarFace
+        radius={radius}
+        cautionRadius={cautionRadius}
+        warningRadius={(warningNm / rangeNm) * radius}
+        activeLevel={targets[0]?.alertLevel ?? 'none'}
+      />
+      {ownShip && <RadarSweep radius={radius} />}
+      {ownShip && <CompassLetters view={view} />}
+      {hasRingLabel && (
+        <AppText
+          variant="fixed"
+          tone="caution"
+          style={[
+            styles.centered,
+            { transform: [{ translateY: ringLabelBox.y }] },
+          ]}
+        >
+          {t('traffic.distance', { distance: cautionNm })}
+        </AppText>
+      )}
+      <View style={styles.centered}>
+        <SymbolPath
+          d={OWN_SHIP_PATH}
+          fill={colors.text}
+          stroke={colors.background}
+        />
+      </View>
+      {/* A new key makes targets jump with the rings in place of gliding after them. */}
+      <RadarTargets
+        key={`${rangeNm}:${radius}`}
+        targets={targets}
+        view={view}
+        size={size}
+        obstacles={[
+          OWN_SHIP_BOX,
+          ...listCornerBoxes(size),
+          ...(hasRingLabel ? [ringLabelBox] : []),
+        ]}
+        {...selection}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { alignItems: 'center', justifyContent: 'center' },
+  dimmed: { opacity: OPACITIES.disabled },
+  centered: { position: 'absolute' },
+});

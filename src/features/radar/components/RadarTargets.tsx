@@ -1,0 +1,94 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+
+import { useTheme } from '../../../shared/theme/theme';
+import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Target } from '../../../store/trafficStore';
+import { useOwnShipReference } from '../../traffic/hooks/useOwnShipReference';
+import type { Box } from '../utils/boxes';
+import { findTappedTarget } from '../utils/findTappedTarget';
+import { placeLabels, type LabelPlacements } from '../utils/placeLabels';
+import { plotTarget, type RadarView } from '../utils/radarGeometry';
+import { RadarTarget } from './RadarTarget';
+import { measureLabel } from './TargetLabel';
+
+interface RadarTargetsProps {
+  /** In order of urgency. */
+  targets: Target[];
+  view: RadarView;
+  size: Size;
+  /** What labels must not cover. */
+  obstacles: Box[];
+  selectedIcaoHex: string | null;
+  /** Null for a tap on no target. */
+  onSelect(icaoHex: string | null): void;
+}
+
+export function RadarTargets({
+  targets,
+  view,
+  size,
+  obstacles,
+  selectedIcaoHex,
+  onSelect,
+}: RadarTargetsProps) {
+  const { typography } = useTheme();
+  const ownShip = useOwnShipReference();
+  const previousLabels = useRef<LabelPlacements>(new Map());
+
+  const plottedTargets = targets.map(target => plotTarget(target, view));
+  const labels = placeLabels(
+    plottedTargets,
+    {
+      bounds: { x: 0, y: 0, ...size },
+      obstacles,
+      measureLabel: ({ target }, hasName) =>
+        measureLabel(
+          target,
+          hasName,
+          ownShip.isAltitudeApproximate,
+          typography,
+        ),
+    },
+    previousLabels.current,
+  );
+  useEffect(() => {
+    previousLabels.current = labels;
+  });
+
+  const tap = useTapGesture({
+    testID: 'radar-tap',
+    disableReanimated: true,
+    onActivate: ({ x, y }) =>
+      onSelect(
+        findTappedTarget(
+          { x: x - size.width / 2, y: y - size.height / 2 },
+          plottedTargets,
+          labels,
+        ),
+      ),
+  });
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View collapsable={false} style={[styles.layer, size]}>
+        {/* The most urgent target is drawn last, on top. */}
+        {[...plottedTargets].reverse().map(plotted => (
+          <RadarTarget
+            key={plotted.target.icaoHex}
+            plotted={plotted}
+            placement={labels.get(plotted.target.icaoHex)}
+            ownShip={ownShip}
+            isSelected={plotted.target.icaoHex === selectedIcaoHex}
+            onActivate={onSelect}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { alignItems: 'center', justifyContent: 'center' },
+});

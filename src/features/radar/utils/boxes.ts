@@ -1,0 +1,48 @@
+import type { Point } from './radarGeometry';
+
+/** `x` and `y` are the centre. */
+export interface Box extends Point {
+  width: number;
+  height: number;
+}
+
+export function buildSquare({ x, y }: Point, size: number): Box {
+  return { x, y, width: size, height: size };
+}
+
+export function areOverlapping(first: Box, second: Box): boolean {
+  return (
+    2 * Math.abs(first.x - second.x) < first.width + second.width &&
+    2 * Math.abs(first.y - second.y) < first.height + second.height
+  );
+}
+
+export function isInside(inner: Box, outer: Box): boolean {
+  return (
+    2 * Math.abs(inner.x - outer.x) + inner.width <= outer.width &&
+    2 * Math.abs(inner.y - outer.y) + inner.height <= outer.height
+  );
+}
+
+/** Whether the line from `start` to `start + extent` crosses `box`, by the separating axis test. */
+export function isCrossedByLine(
+  box: Box,
+  start: Point,
+  extent: Point,
+): boolean {
+  const width = Math.abs(extent.x);
+  const height = Math.abs(extent.y);
+  const lineBounds = {
+    x: start.x + extent.x / 2,
+    y: start.y + extent.y / 2,
+    width,
+    height,
+  };
+  const offsetAcrossLine = Math.abs(
+    (box.x - start.x) * extent.y - (box.y - start.y) * extent.x,
+  );
+  return (
+    areOverlapping(box, lineBounds) &&
+    2 * offsetAcrossLine < box.width * height + box.height * width
+  );
+}

@@ -1,0 +1,121 @@
+import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import {
+  getSymbolKind,
+  isThreat,
+  SYMBOL_SIZE,
+  SYMBOL_STYLES,
+} from '../../traffic/utils/targetAppearance';
+import {
+  areOverlapping,
+  buildSquare,
+  isCrossedByLine,
+  isInside,
+  type Box,
+} from './boxes';
+import {
+  convertPolarToPoint,
+  type PlottedTarget,
+  type Point,
+} from './radarGeometry';
+
+/** With more targets than this, only threats keep their names. */
+const MAX_NAMED_TARGET_COUNT = 10;
+const UNFRAMED_SYMBOL_SIZE = 22;
+const LABEL_GAP = 2;
+
+/** Sides of a symbol, in order of preference. */
+const SIDES: Point[] = [
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
+  { x: 1, y: -1 },
+  { x: -1, y: -1 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+];
+
+export interface LabelPlacement {
+  box: Box;
+  side: Point;
+  hasName: boolean;
+}
+
+/** By `icaoHex`. A target with no room for a label has no entry. */
+export type LabelPlacements = Map<string, LabelPlacement>;
+
+export interface LabelLayout {
+  /** Labels stay inside this box. */
+  bounds: Box;
+  /** Own-ship and the other fixed marks. */
+  obstacles: Box[];
+  measureLabel(plotted: PlottedTarget, hasName: boolean): Size;
+}
+
+function getSymbolBox(plotted: PlottedTarget): Box {
+  const { frame } = SYMBOL_STYLES[getSymbolKind(plotted.target)];
+  return buildSquare(plotted, frame ? SYMBOL_SIZE : UNFRAMED_SYMBOL_SIZE);
+}
+
+function listCandidates(
+  plotted: PlottedTarget,
+  hasName: boolean,
+  sides: Point[],
+  layout: LabelLayout,
+): LabelPlacement[] {
+  const size = layout.measureLabel(plotted, hasName);
+  const clearance = getSymbolBox(plotted).width / 2 + LABEL_GAP;
+  return sides.map(side => ({
+    side,
+    hasName,
+    box: {
+      ...size,
+      x: plotted.x + side.x * (clearance + size.width / 2),
+      y: plotted.y + side.y * (clearance + size.height / 2),
+    },
+  }));
+}
+
+/**
+ * Gives each target, in order of urgency, the first free side of its symbol.
+ * A label keeps its previous side while that is free, so that it does not flicker.
+ * A threat is always labelled, if need be over a less urgent target.
+ */
+export function placeLabels(
+  plottedTargets: PlottedTarget[],
+  layout: LabelLayout,
+  previous: LabelPlacements,
+): LabelPlacements {
+  const placements: LabelPlacements = new Map();
+  const symbolBoxes = plottedTargets.map(getSymbolBox);
+  const takenBoxes = [...layout.obstacles];
+  const isCrowded = plottedTargets.length > MAX_NAMED_TARGET_COUNT;
+
+  for (const plotted of plottedTargets) {
+    const { target, rotationDeg, vectorLength } = plotted;
+    const previousSide = previous.get(target.icaoHex)?.side;
+    const sides = previousSide ? [previousSide, ...SIDES] : SIDES;
+    const vector = convertPolarToPoint(rotationDeg ?? 0, vectorLength);
+    const candidates = (
+      isCrowded && !isThreat(target) ? [false] : [true, false]
+    )
+      .flatMap(hasName => listCandidates(plotted, hasName, sides, layout))
+      .filter(({ box }) => isInside(box, layout.bounds));
+    const clearCandidates = candidates.filter(
+      ({ box }) =>
+        !isCrossedByLine(box, plotted, vector) &&
+        !takenBoxes.some(taken => areOverlapping(box, taken)),
+    );
+    const freeCandidate = clearCandidates.find(
+      ({ box }) => !symbolBoxes.some(symbol => areOverlapping(box, symbol)),
+    );
+    const placement = isThreat(target)
+      ? freeCandidate ?? clearCandidates.at(0) ?? candidates.at(-1)
+      : freeCandidate;
+    if (placement) {
+      placements.set(target.icaoHex, placement);
+      takenBoxes.push(placement.box);
+    }
+  }
+  return placements;
+}

@@ -1,0 +1,95 @@
+import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
+import type { Target } from '../../../store/trafficStore';
+import {
+  getVectorLengthNm,
+  isThreat,
+  limitDrawnTargets,
+} from '../../traffic/utils/targetAppearance';
+
+export const RANGES_NM = [2, 5, 10, 20];
+export const DEFAULT_RANGE_NM = 5;
+
+/** In dp from own-ship; x is to the right and y is down. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface RadarView {
+  rangeNm: number;
+  /** Radius of the rim, in dp. */
+  radius: number;
+  /** The true direction that points up. */
+  upDeg: number;
+}
+
+export interface PlottedTarget extends Point {
+  target: Target;
+  /** The track, clockwise from up; null when it is unknown. */
+  rotationDeg: number | null;
+  /** In dp, cut off at the rim. */
+  vectorLength: number;
+}
+
+export function getNextRangeNm(rangeNm: number): number {
+  return RANGES_NM[(RANGES_NM.indexOf(rangeNm) + 1) % RANGES_NM.length];
+}
+
+/** The point at `length` from the centre, `angleDeg` clockwise from up. */
+export function convertPolarToPoint(angleDeg: number, length: number): Point {
+  const angle = angleDeg * RADIANS_PER_DEGREE;
+  return { x: length * Math.sin(angle), y: -length * Math.cos(angle) };
+}
+
+/** A distance beyond the range maps to the rim. */
+export function convertDistanceToLength(
+  distanceNm: number,
+  { rangeNm, radius }: RadarView,
+): number {
+  return Math.min(1, distanceNm / rangeNm) * radius;
+}
+
+export function isWithinRange(
+  { distanceNm }: Target,
+  rangeNm: number,
+): boolean {
+  return distanceNm !== null && distanceNm <= rangeNm;
+}
+
+/** Targets within the range, and threats at any distance, in order of urgency. */
+export function selectRadarTargets(
+  targets: Target[],
+  rangeNm: number,
+): Target[] {
+  return limitDrawnTargets(
+    targets.filter(
+      target => isWithinRange(target, rangeNm) || isThreat(target),
+    ),
+  );
+}
+
+function computeLengthToRim(
+  from: Point,
+  angleDeg: number,
+  radius: number,
+): number {
+  const direction = convertPolarToPoint(angleDeg, 1);
+  const along = from.x * direction.x + from.y * direction.y;
+  const acrossSquared = from.x ** 2 + from.y ** 2 - along ** 2;
+  return Math.sqrt(Math.max(0, radius ** 2 - acrossSquared)) - along;
+}
+
+/** A target without a bearing is plotted at the top of its ring, which is where its label goes. */
+export function plotTarget(target: Target, view: RadarView): PlottedTarget {
+  const position = convertPolarToPoint(
+    target.bearingDeg === null ? 0 : target.bearingDeg - view.upDeg,
+    convertDistanceToLength(target.distanceNm ?? 0, view),
+  );
+  const rotationDeg =
+    target.trackDeg === null ? null : target.trackDeg - view.upDeg;
+  const vectorLength = Math.min(
+    (getVectorLengthNm(target) / view.rangeNm) * view.radius,
+    computeLengthToRim(position, rotationDeg ?? 0, view.radius),
+  );
+  return { ...position, target, rotationDeg, vectorLength };
+}

@@ -1,0 +1,47 @@
+import { SPACING, TOUCH_SIZES } from '../../../shared/theme/metrics';
+import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import { buildSquare, type Box } from './boxes';
+
+export const ROW_HEIGHT = TOUCH_SIZES.flight;
+
+/** Distance of the range and mute buttons from the sides of the display. */
+export const CORNER_INSET = SPACING.md;
+
+/** What the status row needs beside the display in landscape. */
+const MIN_COLUMN_WIDTH = 336;
+
+/** The height of the traffic list's card with `rowCount` rows, with its borders and dividers. */
+export function computeListHeight(rowCount: number): number {
+  return rowCount * (ROW_HEIGHT + 1) + 1;
+}
+
+export function computeRowCount(listHeight: number): number {
+  return Math.floor((listHeight - 1) / (ROW_HEIGHT + 1));
+}
+
+/** The display takes the full width if that leaves room for the list: two rows, or one on a short screen. */
+export function computePortraitDisplaySize(area: Size): Size {
+  const minRowCount = area.height > 440 ? 2 : 1;
+  const listHeight = computeListHeight(minRowCount) + 2 * SPACING.sm;
+  return {
+    width: area.width,
+    height: Math.min(area.width, area.height - listHeight),
+  };
+}
+
+export function computeLandscapeDisplaySize(area: Size): Size {
+  return {
+    width: Math.min(area.height, area.width - MIN_COLUMN_WIDTH),
+    height: area.height,
+  };
+}
+
+/** The boxes of the two round buttons, from the centre of the display. */
+export function listCornerBoxes({ width, height }: Size): Box[] {
+  const x = (width - TOUCH_SIZES.flight) / 2 - CORNER_INSET;
+  const y = (height - TOUCH_SIZES.flight) / 2;
+  return [
+    buildSquare({ x, y }, TOUCH_SIZES.flight),
+    buildSquare({ x: -x, y }, TOUCH_SIZES.flight),
+  ];
+}
