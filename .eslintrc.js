@@ -1,3 +1,5 @@
+const { globals, properties } = require('./dev/release/missingHermesApis.json');
+
 /** Device libraries may be imported only by the adapters in src/platform/native. */
 const DEVICE_LIBRARIES = [
   '@mhpdev/react-native-speech',
@@ -20,6 +22,9 @@ const deviceLibraryPattern = {
   group: DEVICE_LIBRARIES,
   message: 'Import device libraries only in src/platform/native.',
 };
+
+/** Node and Chromium have these, so no test or preview would reveal their use. */
+const HERMES_MESSAGE = 'Hermes lacks this API.';
 
 function forbidImports(target, sources) {
   return { target, from: sources };
@@ -69,6 +74,14 @@ module.exports = {
       files: ['src/**'],
       rules: {
         'import/no-cycle': ['error', { ignoreExternal: true }],
+        'no-restricted-globals': [
+          'error',
+          ...globals.map(name => ({ name, message: HERMES_MESSAGE })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...properties.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+        ],
         'no-restricted-syntax': [
           'error',
           {
