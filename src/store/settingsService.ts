@@ -21,7 +21,6 @@ export interface SettingsService {
   loaded: Promise<void>;
   /** Stores `changes` and then applies them. If it rejects, nothing has changed. */
   saveSettings(changes: Partial<Settings>): Promise<void>;
-  dismissResetNotice(): void;
 }
 
 async function readSettings(storage: KeyValueStorage): Promise<StoredSettings> {
@@ -58,12 +57,11 @@ export function startSettingsService(
       settings.recentAircraft = listRecentAircraft(previous, settings);
     }
     await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(settings));
-    useSettingsStore.setState({ settings });
+    useSettingsStore.setState({ settings, resetFields: [] });
   }
 
   return {
     loaded: queue.runExclusive(loadSettings),
     saveSettings: changes => queue.runExclusive(() => writeSettings(changes)),
-    dismissResetNotice: () => useSettingsStore.setState({ resetFields: [] }),
   };
 }
