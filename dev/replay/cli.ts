@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { readCapture } from '../capture/readCapture';
 import { runCommand } from '../runCommand';
+import { NodeFileExchange } from '../standins/nodeFileExchange';
 import { readSettingsFile } from './readSettingsFile';
 import { playEvents, startReplaySession } from './runCapture';
 import { readDatabaseContent, takeSnapshot } from './snapshot';
@@ -10,7 +11,9 @@ const USAGE = `Usage: npm run -s replay -- CAPTURE [OPTIONS]
 
 Runs a capture through the app's services on a simulated clock, and prints JSON Lines.
 
-  --settings FILE  JSON object with settings that override the defaults`;
+  --settings FILE  JSON object with settings that override the defaults
+  --import FILE    Restore a backup first, with Replace, settings included
+  --export FILE    Write a backup afterwards`;
 
 /** Waits for the write, so that a slow reader limits the memory in use. */
 function printJsonLine(value: unknown): Promise<void> {
@@ -32,6 +35,8 @@ runCommand(async () => {
     allowPositionals: true,
     options: {
       settings: { type: 'string' },
+      import: { type: 'string' },
+      export: { type: 'string' },
       help: { type: 'boolean', short: 'h' },
     },
   });
@@ -45,10 +50,26 @@ runCommand(async () => {
   const settings =
     options.settings === undefined ? {} : readSettingsFile(options.settings);
   const capture = readCapture(positionals[0]);
+  const files = new NodeFileExchange({
+    inputPath: options.import,
+    outputPath: options.export,
+  });
 
-  const session = await startReplaySession(capture.startEpochMs, settings);
+  const session = await startReplaySession(
+    capture.startEpochMs,
+    settings,
+    files,
+  );
+  const { backup } = session.services;
+  const pickedBackup = await backup.pickBackup();
+  if (pickedBackup) {
+    await backup.importBackup(pickedBackup, 'replace');
+  }
   await playEvents(session, capture.events, t =>
     printJsonLine(takeSnapshot(t, session)),
   );
   await printJsonLine(await readDatabaseContent(session));
+  if (options.export !== undefined) {
+    await backup.exportBackup();
+  }
 });

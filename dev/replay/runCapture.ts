@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { startServices, type Services } from '../../src/app/startServices';
+import type { FileExchange } from '../../src/platform/fileExchange';
 import { TICK_INTERVAL_MS } from '../../src/shared/utils/ticker';
 import { MS_PER_SECOND } from '../../src/shared/utils/units';
 import type { Settings } from '../../src/store/settingsSchema';
@@ -25,13 +26,17 @@ export type SecondListener = (
 export async function startReplaySession(
   startEpochMs: number,
   settings: Partial<Settings> = {},
+  files?: FileExchange,
 ): Promise<ReplaySession> {
   const platform = createStandIns(new SimulatedClock(startEpochMs));
   await platform.storage.setItem(
     SETTINGS_STORAGE_KEY,
     JSON.stringify(settings),
   );
-  const services = startServices(platform);
+  const services = startServices({
+    ...platform,
+    files: files ?? platform.files,
+  });
   await services.settings.loaded;
   // The queue is serial, so this resolves after the start-up statements.
   await services.database.executeSql('SELECT 1');

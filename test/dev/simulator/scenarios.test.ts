@@ -56,6 +56,16 @@ describe('default', () => {
     expect(Math.max(...rollsDeg)).toBeGreaterThan(10);
   });
 
+  test('logs a complete flight that ends at Palo Alto', () => {
+    expect(result.flights).toMatchObject([
+      {
+        state: 'complete',
+        arrLat: expect.closeTo(37.46, 2),
+        arrLon: expect.closeTo(-122.113, 2),
+      },
+    ]);
+  });
+
   test('delivers weather reports', () => {
     expect(result.weather.map(report => report.station)).toContain('KPAO');
   });
@@ -102,6 +112,17 @@ test.each([
   async (name, timeSec, expectedState) => {
     const { seconds } = await runScenario(name, timeSec);
     expect(seconds[timeSec]).toMatchObject(expectedState);
+  },
+);
+
+test.each([
+  ['flight-log', 325, [{ state: 'complete', peakGsKt: 40 }]],
+  ['taxi-noise', 60, []],
+])(
+  '%s leaves its documented logbook after %i s',
+  async (name, durationSec, expectedFlights) => {
+    const { flights } = await runScenario(name, durationSec);
+    expect(flights).toMatchObject(expectedFlights);
   },
 );
 
