@@ -36,6 +36,8 @@ export interface ReceiverState {
   connection: ConnectionState;
   /** True while UDP port 4000 cannot be bound. The service keeps retrying. */
   isPortUnavailable: boolean;
+  /** True while valid frames arrive, with or without heartbeats. */
+  isReceiving: boolean;
   profile: ReceiverProfile;
   activity: LinkActivity;
 }
@@ -43,6 +45,7 @@ export interface ReceiverState {
 export const useReceiverStore = create<ReceiverState>(() => ({
   connection: 'listening',
   isPortUnavailable: false,
+  isReceiving: false,
   profile: {
     name: null,
     isGpsValid: null,

@@ -112,6 +112,9 @@ export function createOwnShipTracker(getProfile: () => ReceiverProfile) {
     const offsetFt = measureOffsetFt(readings, isReportPressure(), nowMs);
     if (offsetFt !== null) {
       readings.offset = { value: offsetFt, receivedMs: nowMs };
+    } else if (!isReportPressure()) {
+      // A report that preceded the status held GPS altitude too.
+      readings.offset = null;
     }
     if (fix === null || fix === completedFix || fix.updatedAt !== nowMs) {
       return null;

@@ -28,6 +28,8 @@ import { startSocketSupervisor } from './socketSupervisor';
 
 /** After this long without a valid frame, the next one may come from another receiver. */
 const PROFILE_TIMEOUT_MS = 10_000;
+/** Shorter than the heartbeat timeout, so that a lost link never looks like one without heartbeats. */
+const RECEIVING_TIMEOUT_MS = 3000;
 
 /** `nowMs` is the monotonic arrival time of the datagram. */
 export interface ReceiverEvents {
@@ -124,6 +126,7 @@ export function startReceiverService({
     }
     publishConnection(nowMs);
     publishChanges(useReceiverStore, {
+      isReceiving: nowMs - link.lastFrameMs < RECEIVING_TIMEOUT_MS,
       profile,
       activity: activityMeter.measureActivity(datagramCount, nowMs),
     });
