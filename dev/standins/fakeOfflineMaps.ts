@@ -1,5 +1,4 @@
 import { estimateSizeBytes } from '../../src/features/offline/utils/regionArea';
-import { containsPosition } from '../../src/features/offline/utils/regionCoverage';
 import type { Clock } from '../../src/platform/clock';
 import type { MissingMapResource } from '../../src/platform/map';
 import { interpretPackStatus } from '../../src/platform/native/mapbox/packStatus';
@@ -9,6 +8,7 @@ import type {
   RegionRequest,
 } from '../../src/platform/offlineMaps';
 import type { LatLon, Unsubscribe } from '../../src/shared/types';
+import { containsPosition } from '../../src/store/regionCoverage';
 import { ListenerSet } from './listenerSet';
 import { generateElevationFt } from './map/generatedTerrain';
 

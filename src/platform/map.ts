@@ -102,6 +102,8 @@ export interface MapViewProps {
   images?: Record<string, ImageRequireSource>;
   /** Whether the user can pan and zoom. The default is true. */
   isInteractive?: boolean;
+  /** Set while the screen is hidden: a style that failed to load is not tried again. */
+  isPaused?: boolean;
   /** Moves the mandatory logo and attribution out from under an overlay. */
   attributionInset?: { left: number; bottom: number };
   onPress?(position: LatLon, zoom: number): void;

@@ -24,16 +24,18 @@ export interface DownloadProgress {
   sizeBytes: number;
 }
 
+export const NO_PROGRESS: DownloadProgress = { fraction: 0, sizeBytes: 0 };
+
 interface RegionState {
   /** Newest first. At most one is downloading. */
   regions: OfflineRegion[];
   loadStatus: 'loading' | 'loaded' | 'failed';
   /** Of the region that is downloading. */
-  progress: DownloadProgress | null;
+  progress: DownloadProgress;
 }
 
 export const useRegionStore = create<RegionState>(() => ({
   regions: [],
   loadStatus: 'loading',
-  progress: null,
+  progress: NO_PROGRESS,
 }));

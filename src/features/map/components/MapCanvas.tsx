@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,10 @@ import { useTheme } from '../../../shared/theme/theme';
 const ATTRIBUTION_HEIGHT = 32;
 
 interface MapCanvasProps
-  extends Omit<MapViewProps, 'palette' | 'onMissingResourceChange'> {
+  extends Omit<
+    MapViewProps,
+    'palette' | 'isPaused' | 'onMissingResourceChange'
+  > {
   /**
    * Set where a ready region holds the area. Beyond a region's highest zoom,
    * tile requests fail although the map shows enlarged tiles.
@@ -24,6 +28,7 @@ interface MapCanvasProps
 export function MapCanvas({ isAreaStored, ...mapProps }: MapCanvasProps) {
   const { t } = useTranslation();
   const { palette } = useTheme();
+  const isFocused = useIsFocused();
   const { MapView } = usePlatform().map;
   const [missing, setMissing] = useState<MissingMapResource | null>(null);
   const { left = 0, bottom = 0 } = mapProps.attributionInset ?? {};
@@ -34,6 +39,7 @@ export function MapCanvas({ isAreaStored, ...mapProps }: MapCanvasProps) {
       <MapView
         {...mapProps}
         palette={palette}
+        isPaused={!isFocused}
         onMissingResourceChange={setMissing}
       />
       {missing !== null && !(missing === 'tiles' && isAreaStored) && (

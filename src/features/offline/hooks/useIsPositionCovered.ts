@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../shared/types';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
+import { isPositionCovered } from '../../../store/regionCoverage';
 import { useRegionStore } from '../../../store/regionStore';
-import { isPositionCovered } from '../utils/regionCoverage';
 
 export function useIsPositionCovered(position: LatLon | null): boolean {
   return useFocusedStore(

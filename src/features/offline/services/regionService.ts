@@ -7,6 +7,7 @@ import type { Database } from '../../../shared/database/database';
 import type { BoundingBox, Service } from '../../../shared/types';
 import { TICK_INTERVAL_MS, type Ticker } from '../../../shared/utils/ticker';
 import {
+  NO_PROGRESS,
   useRegionStore,
   type DownloadProgress,
   type OfflineRegion,
@@ -146,9 +147,8 @@ export function startRegionService({
       createdAt: clock.getEpochMs(),
     };
     await upsertRegion(database, region);
-    const progress = { fraction: 0, sizeBytes: 0 };
-    download = { region, progress, stalledMs: 0 };
-    useRegionStore.setState({ progress });
+    download = { region, progress: NO_PROGRESS, stalledMs: 0 };
+    useRegionStore.setState({ progress: NO_PROGRESS });
     await removeRegions(
       listDuplicates(region)
         .filter(({ status }) => status === 'failed')

@@ -16,9 +16,9 @@ import { useBasemapStatus } from './useBasemapStatus';
 export function MapboxMapView(
   props: MapViewProps & { startMapbox: StartMapbox },
 ) {
-  const { camera, onPanEnd, onMissingResourceChange } = props;
+  const { camera, isPaused = false, onPanEnd, onMissingResourceChange } = props;
   const [size, onLayout] = useMeasuredSize();
-  const { phase, missingResource, loadHandlers } = useBasemapStatus();
+  const { phase, missingResource, loadHandlers } = useBasemapStatus(isPaused);
   useEffect(
     () => onMissingResourceChange?.(missingResource),
     [missingResource, onMissingResourceChange],

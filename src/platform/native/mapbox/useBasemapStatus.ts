@@ -40,13 +40,13 @@ const TIMEOUTS_MS = {
 };
 
 /** Mapbox has one error event: before the style has loaded it concerns the style, afterwards a tile. */
-export function useBasemapStatus() {
+export function useBasemapStatus(isPaused: boolean) {
   const [status, dispatchEvent] = useReducer(reduceStatus, {
     phase: 'loading',
     missingResource: null,
   });
   useEffect(() => {
-    if (status === LOADED) {
+    if (status === LOADED || isPaused) {
       return undefined;
     }
     const timer = setTimeout(
@@ -54,7 +54,7 @@ export function useBasemapStatus() {
       TIMEOUTS_MS[status.phase],
     );
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [status, isPaused]);
   const loadHandlers = useMemo(
     () => ({
       onDidFinishLoadingStyle: () => dispatchEvent('styleLoaded'),

@@ -1,5 +1,5 @@
-import type { BoundingBox, LatLon } from '../../../shared/types';
-import type { OfflineRegion } from '../../../store/regionStore';
+import type { BoundingBox, LatLon } from '../shared/types';
+import type { OfflineRegion } from './regionStore';
 
 export function containsPosition(
   [west, south, east, north]: BoundingBox,
