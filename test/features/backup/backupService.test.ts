@@ -252,9 +252,14 @@ it('round-trips any flights exactly', async () => {
   const buildNumber = (min, max) =>
     fc.double({ min, max, noNaN: true }).map(value => value + 0);
   const text = fc.oneof(
-    // sql.js ends a text at U+0000.
-    fc.string({ unit: 'binary' }).map(value => value.replace(/\0/g, '')),
-    fc.constantFrom('a\ufeffb', '"]}\\', "'); DROP TABLE flights;--", '\r\n'),
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom(
+      'a\ufeffb',
+      'a\0b',
+      '"]}\\',
+      "'); DROP TABLE flights;--",
+      '\r\n',
+    ),
   );
   const t = buildNumber(0, 4e12);
   const lat = buildNumber(-90, 90);

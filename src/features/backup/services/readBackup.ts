@@ -12,8 +12,8 @@ import type { BackupHeader } from '../utils/backupSchema';
 import type { BackupFlight } from '../utils/flightAssembler';
 import type { Checkpoint } from '../utils/taskOptions';
 
-/** Parses in about 20 ms without a JIT. A pending alert waits for one chunk at most. */
-export const CHUNK_BYTES = 32 * 1024;
+/** Decodes and parses in about 20 ms on Hermes. A pending alert waits for one chunk at most. */
+const CHUNK_BYTES = 16 * 1024;
 
 /**
  * The flights of a newer format may be refused before its version is reached.

@@ -13,6 +13,8 @@ import { MAX_TEXT_LENGTH } from '../../logbook/utils/flight';
 import { createLimitError, InvalidBackupError } from './backupErrors';
 import { MAX_NESTING_DEPTH } from './backupLimits';
 
+const { COLON, COMMA, STRING } = TokenType;
+
 /** A character outside the BMP, written as two `\uXXXX` escapes. */
 const MAX_BYTES_PER_CHARACTER = 12;
 /** Sizes approximate memory: a text's length, plus this for each value and key. */
@@ -44,10 +46,10 @@ export function createBoundedJsonParser(handleValue: ValueHandler) {
 
   function measureToken({ token, value, offset }: ParsedTokenInfo) {
     lastTokenOffset = offset;
-    if (token === TokenType.COMMA || token === TokenType.COLON) {
+    if (token === COMMA || token === COLON) {
       return;
     }
-    if (token === TokenType.STRING) {
+    if (token === STRING) {
       const text = value as string;
       if (isTextTooLong(text)) {
         throw createLimitError('textTooLong', MAX_TEXT_LENGTH);
@@ -85,6 +87,7 @@ export function createBoundedJsonParser(handleValue: ValueHandler) {
     }
     writtenByteCount += chunk.length;
     // The tokenizer buffers an unfinished text or number without reporting it.
+    // The count includes the last token, which may itself be a long text.
     const unreportedByteCount = writtenByteCount - lastTokenOffset;
     if (unreportedByteCount > 2 * MAX_TEXT_LENGTH * MAX_BYTES_PER_CHARACTER) {
       throw createLimitError('textTooLong', MAX_TEXT_LENGTH);
