@@ -8,6 +8,7 @@ import {
 } from '../../../store/backgroundStore';
 import { useLoggerStore } from '../../../store/loggerStore';
 import { useOwnShipStore } from '../../../store/ownShipStore';
+import { publishChanges } from '../../../store/publishChanges';
 import { useReceiverStore } from '../../../store/receiverStore';
 import { getSettings } from '../../../store/settingsStore';
 
@@ -74,6 +75,7 @@ export function startBackgroundService({
       }
     } else if (
       !isRequired ||
+      // The next tick starts it again with the new permission.
       (canStart && execution.hasLocation !== hasLocation)
     ) {
       void stopExecution();
@@ -91,18 +93,6 @@ export function startBackgroundService({
     return hasStartFailed ? 'startFailed' : null;
   }
 
-  function publishState() {
-    const isActive = execution !== null;
-    const unavailableReason = getUnavailableReason();
-    const state = useBackgroundStore.getState();
-    if (
-      state.isActive !== isActive ||
-      state.unavailableReason !== unavailableReason
-    ) {
-      useBackgroundStore.setState({ isActive, unavailableReason });
-    }
-  }
-
   function retryStart() {
     hasStartFailed = false;
   }
@@ -112,7 +102,10 @@ export function startBackgroundService({
       lastActivityMs = nowMs;
     }
     updateExecution(nowMs);
-    publishState();
+    publishChanges(useBackgroundStore, {
+      isActive: execution !== null,
+      unavailableReason: getUnavailableReason(),
+    });
   });
   const unsubscribeLifecycle = lifecycle.watchForeground(retryStart);
 
