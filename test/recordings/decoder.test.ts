@@ -15,6 +15,8 @@ const RECORDING_NAMES = [
   'uavionix-cruise',
 ];
 const USED_MESSAGE_IDS = [0x00, 0x07, 0x0a, 0x0b, 0x14, 0x4c, 0x53, 0x65, 0xcc];
+/** One recording starts with an 11 s gap, and one with heartbeats only. */
+const LINK_START_MS = 11_000;
 const TRACK_TYPES = ['invalid', 'trueTrack', 'magneticHeading', 'trueHeading'];
 
 function buildExpectedReport(fields) {
@@ -121,11 +123,11 @@ describe.each(RECORDING_NAMES)('%s', name => {
     );
   });
 
-  test('the link is diagnosed as working at every second', async () => {
+  test('the link is diagnosed as working once it has started', async () => {
     const diagnoses = new Set();
     const { services } = await runRecording(name, {
       onSecond(t) {
-        if (t > 0) {
+        if (t >= LINK_START_MS) {
           diagnoses.add(diagnoseLink(useReceiverStore.getState()));
         }
       },
@@ -135,7 +137,7 @@ describe.each(RECORDING_NAMES)('%s', name => {
   });
 });
 
-test('stratux-departure: altitudes and heading of firmware 1.4 are read correctly', async () => {
+test('stratux-departure: firmware 1.4 gives field elevation when parked and a heading along the track', async () => {
   const samples = new Map();
   const { services } = await runRecording('stratux-departure', {
     onSecond(t) {
@@ -146,9 +148,8 @@ test('stratux-departure: altitudes and heading of firmware 1.4 are read correctl
     },
   });
   services.stopServices();
-  const parked = samples.get(10_000).ownShip;
+  const parked = samples.get(20_000).ownShip;
   const cruise = samples.get(1_200_000);
-  console.log(parked, cruise);
   expect(parked.isAltitudeApproximate).toBe(false);
   expect(parked.mslAltFt).toBeCloseTo(710, -2);
   expect(
