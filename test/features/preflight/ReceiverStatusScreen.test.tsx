@@ -11,7 +11,10 @@ import {
 } from '../../../dev/simulator/gdl90';
 import { encodeTextUplinkFrames } from '../../../dev/simulator/weather/encodeUplink';
 import { pressControl, renderApp } from '../../support/renderApp';
-import { createTestPlatform, flushPromises } from '../../support/startTestServices';
+import {
+  createTestPlatform,
+  flushPromises,
+} from '../../support/startTestServices';
 
 const POSITION = { lat: 39, lon: -98 };
 const HEARTBEAT_FRAME = encodeHeartbeat();
@@ -48,7 +51,9 @@ test('a working receiver completes every step and check', async () => {
     OWN_SHIP_FRAME,
     TRAFFIC_FRAME,
     encodeLevilAttitude({ pitchDeg: 0, rollDeg: 0 }),
-    ...encodeTextUplinkFrames(['METAR KSLN 101753Z 18005KT 10SM CLR 05/M02 A3001']),
+    ...encodeTextUplinkFrames([
+      'METAR KSLN 101753Z 18005KT 10SM CLR 05/M02 A3001',
+    ]),
   ]);
   expect(screen.getAllByLabelText(/^Step \d, .*: done$/)).toHaveLength(4);
   for (const text of ['Ready', 'Stratux 1.6r1']) {
@@ -73,7 +78,10 @@ test.each([
   ['No heartbeat', [TRAFFIC_FRAME]],
   ['Encrypted data', [encodeFrame([0x25, 1, 2]), encodeFrame([0x26, 1, 2])]],
   ['Unreadable data', [Uint8Array.of(0xc2, 0x53, 1, 2)]],
-  ['Damaged data', [HEARTBEAT_FRAME, OWN_SHIP_FRAME, TRAFFIC_FRAME.slice(0, 9)]],
+  [
+    'Damaged data',
+    [HEARTBEAT_FRAME, OWN_SHIP_FRAME, TRAFFIC_FRAME.slice(0, 9)],
+  ],
 ])('recognises the case "%s"', async (expectedTitle, frames) => {
   const { sendRepeatedly } = await openStatusScreen();
   await sendRepeatedly(frames, 6);
@@ -109,7 +117,10 @@ test('a receiver without a fix is not ready and says what to do', async () => {
 test('says that altitude and attitude are estimates on a receiver without sensors', async () => {
   const { sendRepeatedly } = await openStatusScreen();
   await sendRepeatedly([
-    encodeStratuxStatus({ isPressureAltitudeValid: false, hasInertialSensor: false }),
+    encodeStratuxStatus({
+      isPressureAltitudeValid: false,
+      hasInertialSensor: false,
+    }),
     OWN_SHIP_FRAME,
     encodeLevilAttitude({ pitchDeg: 0, rollDeg: 0 }),
   ]);
@@ -143,7 +154,9 @@ describe('sound', () => {
   });
 
   test('can be switched on, and a failed save is shown', async () => {
-    const { platform } = await openStatusScreen({ settings: { soundOn: false } });
+    const { platform } = await openStatusScreen({
+      settings: { soundOn: false },
+    });
     platform.storage.writeError = new Error('ENOSPC');
     await pressControl('Turn sound on');
     expect(screen.getByText('That did not work. Try again.')).toBeTruthy();
@@ -176,15 +189,20 @@ describe('sound', () => {
 
 describe('location permission', () => {
   test('denied offers the system prompt', async () => {
-    await openStatusScreen({ platform: createPlatformWithPermission('denied') });
+    await openStatusScreen({
+      platform: createPlatformWithPermission('denied'),
+    });
     await pressControl('Allow location');
     expect(screen.getByText('Location allowed')).toBeTruthy();
   });
 
-  test.each(['blocked', 'approximate'])('%s offers the system settings', async permission => {
-    const platform = createPlatformWithPermission(permission);
-    await openStatusScreen({ platform });
-    await pressControl('Open phone settings');
-    expect(platform.permissions.settingsOpenCount).toBe(1);
-  });
+  test.each(['blocked', 'approximate'])(
+    '%s offers the system settings',
+    async permission => {
+      const platform = createPlatformWithPermission(permission);
+      await openStatusScreen({ platform });
+      await pressControl('Open phone settings');
+      expect(platform.permissions.settingsOpenCount).toBe(1);
+    },
+  );
 });
