@@ -106,7 +106,7 @@ export interface MapViewProps {
   isPaused?: boolean;
   /** Moves the mandatory logo and attribution out from under an overlay. */
   attributionInset?: { left: number; bottom: number };
-  onPress?(position: LatLon, zoom: number): void;
+  onPress?(position: LatLon): void;
   /** The user has started to pan or zoom. */
   onPanStart?(): void;
   /** The view has come to rest after that; `computeVisibleBounds` gives its bounds. */

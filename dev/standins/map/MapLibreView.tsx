@@ -73,7 +73,7 @@ export function MapLibreView(props: MapViewProps) {
       setMap(created);
     });
     created.on('click', ({ lngLat: { lat, lng } }) =>
-      getProps().onPress?.({ lat, lon: lng }, created.getZoom()),
+      getProps().onPress?.({ lat, lon: lng }),
     );
     let isPanning = false;
     created.on('movestart', ({ originalEvent }) => {

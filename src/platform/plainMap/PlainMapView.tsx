@@ -85,7 +85,7 @@ export function PlainMapView({
     onTap({ x, y }) {
       if (origin) {
         const offset = { x: x - origin.x, y: y - origin.y };
-        onPress?.(unprojectOffset(viewport, offset), viewport.zoom);
+        onPress?.(unprojectOffset(viewport, offset));
       }
     },
     onStart: () => onPanStart?.(),

@@ -1,10 +1,91 @@
-import { Screen } from '../../../shared/components/Screen';
-import { TabHeader } from '../../../shared/components/TabHeader';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../../shared/hooks/useLayout';
+import { useMeasuredSize } from '../../../shared/hooks/useMeasuredSize';
+import { createStyles } from '../../../shared/theme/createStyles';
+import { BORDER_WIDTHS, RADII, SPACING } from '../../../shared/theme/metrics';
+import { LoggingChip } from '../../hud/components/LoggingChip';
+import { OwnShipReadouts } from '../../hud/components/OwnShipReadouts';
+import { StatusRow } from '../../hud/components/StatusRow';
+import { AlertBanner } from '../../traffic/components/AlertBanner';
+import { TargetSheet } from '../../traffic/components/TargetSheet';
+import { TrafficMap } from '../components/TrafficMap';
+
+const SIDE_BAR_WIDTH = 344;
 
 export function MovingMapScreen() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useLayout();
+  const [barSize, onBarLayout] = useMeasuredSize();
+  const [selectedIcaoHex, setSelectedIcaoHex] = useState<string | null>(null);
+  const closeSheet = useCallback(() => setSelectedIcaoHex(null), []);
+
+  // The banner is no part of the padding, so that an alert does not move the map.
+  const coveredWidth = isLandscape ? barSize?.width ?? 0 : 0;
+  const coveredHeight = isLandscape ? 0 : barSize?.height ?? 0;
+  const padding = useMemo(
+    () => ({
+      ...insets,
+      top: insets.top + coveredHeight,
+      left: insets.left + coveredWidth,
+    }),
+    [insets, coveredHeight, coveredWidth],
+  );
+
   return (
-    <Screen>
-      <TabHeader title="MovingMapScreen" />
-    </Screen>
+    <View style={styles.screen}>
+      <TrafficMap
+        padding={padding}
+        selectedIcaoHex={selectedIcaoHex}
+        onSelect={setSelectedIcaoHex}
+      />
+      <View
+        style={[
+          styles.touchThrough,
+          isLandscape && styles.sideBar,
+          { marginTop: insets.top, marginLeft: insets.left },
+        ]}
+      >
+        <View style={styles.touchThrough} onLayout={onBarLayout}>
+          <StatusRow />
+          <View style={styles.readouts}>
+            <OwnShipReadouts />
+          </View>
+        </View>
+        <View style={[styles.notices, styles.touchThrough]}>
+          <AlertBanner />
+          <View style={styles.chipRow}>
+            <LoggingChip />
+          </View>
+        </View>
+      </View>
+      {selectedIcaoHex && (
+        <TargetSheet icaoHex={selectedIcaoHex} onClose={closeSheet} />
+      )}
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  touchThrough: { pointerEvents: 'box-none' },
+  sideBar: { width: SIDE_BAR_WIDTH, maxWidth: '55%' },
+  readouts: {
+    marginHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+    borderWidth: BORDER_WIDTHS.passive,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  notices: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+  chipRow: { flexDirection: 'row', pointerEvents: 'none' },
+}));

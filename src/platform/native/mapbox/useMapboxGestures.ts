@@ -18,10 +18,7 @@ export function useMapboxGestures(props: MapViewProps) {
   useEffect(() => () => clearTimeout(timerRef.current ?? undefined), []);
 
   return useMemo(() => {
-    let zoom: number | null = null;
-
     function onCameraChanged({ properties, gestures }: MapState) {
-      zoom = properties.zoom;
       if (timerRef.current !== null) {
         clearTimeout(timerRef.current);
       } else if (gestures.isGestureActive) {
@@ -40,9 +37,7 @@ export function useMapboxGestures(props: MapViewProps) {
     }
 
     function onPress({ geometry }: Feature<Point>) {
-      if (zoom !== null) {
-        propsRef.current.onPress?.(convertToLatLon(geometry.coordinates), zoom);
-      }
+      propsRef.current.onPress?.(convertToLatLon(geometry.coordinates));
     }
 
     return { onCameraChanged, onPress };

@@ -1,0 +1,90 @@
+import { useEffect, useMemo, useRef } from 'react';
+
+import type { MapViewport } from '../../../platform/map';
+import { useTheme } from '../../../shared/theme/theme';
+import type { LatLon } from '../../../shared/types';
+import { projectPosition } from '../../../shared/utils/mercator';
+import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
+import type { OwnShip } from '../../../store/ownShipStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { useTrafficStore } from '../../../store/trafficStore';
+import { measureLabel } from '../../radar/components/TargetLabel';
+import { buildSquare } from '../../radar/utils/boxes';
+import { findTappedTarget } from '../../radar/utils/findTappedTarget';
+import {
+  placeLabels,
+  type LabelPlacements,
+} from '../../radar/utils/placeLabels';
+import { SYMBOL_SIZE } from '../../traffic/utils/targetAppearance';
+import { buildLabelData, buildLabelLayers } from '../utils/labelSource';
+import { buildOwnShipSource, buildRingSources } from '../utils/ownShipSources';
+import { plotTargets } from '../utils/plotTargets';
+import { buildTargetSources } from '../utils/targetSources';
+
+/** The map can be panned, so labels have no edge to keep inside. */
+const UNBOUNDED = buildSquare({ x: 0, y: 0 }, Infinity);
+
+interface TrafficView {
+  ownShip: OwnShip | null;
+  viewport: MapViewport;
+  radiusDp: number;
+  selectedIcaoHex: string | null;
+}
+
+/** Rings, own-ship and targets, labelled and picked by the radar's rules. */
+export function useTrafficSources({
+  ownShip,
+  viewport,
+  radiusDp,
+  selectedIcaoHex,
+}: TrafficView) {
+  const theme = useTheme();
+  const settings = useSettingsStore(state => state.settings);
+  const targets = useFocusedStore(
+    useTrafficStore,
+    state => state.displayedTargets,
+  );
+  const labelLayers = useMemo(
+    () => buildLabelLayers(theme.typography),
+    [theme],
+  );
+  const previousLabelsRef = useRef<LabelPlacements>(new Map());
+
+  const isApproximate = ownShip?.isAltitudeApproximate ?? false;
+  const mappedTargets = plotTargets(targets, ownShip, viewport, radiusDp);
+  const labels = placeLabels(
+    mappedTargets,
+    {
+      bounds: UNBOUNDED,
+      obstacles: ownShip
+        ? [buildSquare(projectPosition(viewport, ownShip), SYMBOL_SIZE)]
+        : [],
+      measureLabel: ({ target }, hasName) =>
+        measureLabel(target, hasName, isApproximate, theme.typography),
+    },
+    previousLabelsRef.current,
+  );
+  useEffect(() => {
+    previousLabelsRef.current = labels;
+  });
+
+  const drawnTargets = mappedTargets.map(({ target }) => target);
+  return {
+    sources: [
+      ...buildRingSources(ownShip, drawnTargets, settings, theme),
+      buildOwnShipSource(ownShip, theme),
+      ...buildTargetSources(mappedTargets, selectedIcaoHex, theme),
+      {
+        id: 'labels',
+        data: buildLabelData(mappedTargets, labels, isApproximate, theme),
+        layers: labelLayers,
+      },
+    ],
+    findTargetAt: (position: LatLon) =>
+      findTappedTarget(
+        projectPosition(viewport, position),
+        mappedTargets,
+        labels,
+      ),
+  };
+}
