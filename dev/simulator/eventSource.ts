@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../../src/shared/utils/units';
 import type { CaptureEvent } from '../capture/capture';
 import { readCapture } from '../capture/readCapture';
 import { generateEvents } from './scenario';
@@ -6,16 +7,20 @@ import { SCENARIOS } from './scenarios';
 export const SOURCE_OPTIONS = {
   scenario: { type: 'string' },
   capture: { type: 'string' },
+  skip: { type: 'string' },
 } as const;
 
 export const SOURCE_HELP = [
   '  --scenario NAME  Play a scenario (default: default)',
   '  --capture FILE   Play a capture, plain or gzipped, in real time',
+  '  --skip SECONDS   Start this far into the scenario or capture',
 ].join('\n');
 
 export const SCENARIO_HELP = [
   'Scenarios:',
-  ...Object.entries(SCENARIOS).map(([name, { description }]) => `  ${name.padEnd(21)}${description}`),
+  ...Object.entries(SCENARIOS).map(
+    ([name, { description }]) => `  ${name.padEnd(21)}${description}`,
+  ),
 ].join('\n');
 
 export interface EventSource {
@@ -23,8 +28,13 @@ export interface EventSource {
   createEvents(startEpochMs: number): Iterable<CaptureEvent>;
 }
 
-/** Throws if the options conflict, the scenario is unknown or the capture is invalid. */
-export function selectEventSource(options: { scenario?: string; capture?: string }): EventSource {
+interface SourceOptions {
+  scenario?: string;
+  capture?: string;
+  skip?: string;
+}
+
+function openSource(options: SourceOptions): EventSource {
   if (options.capture !== undefined) {
     if (options.scenario !== undefined) {
       throw new Error('--scenario and --capture exclude each other');
@@ -40,5 +50,24 @@ export function selectEventSource(options: { scenario?: string; capture?: string
   return {
     label: `scenario ${name}`,
     createEvents: startEpochMs => generateEvents(scenario, startEpochMs),
+  };
+}
+
+/** Throws if the options conflict, the scenario is unknown or the capture is invalid. */
+export function selectEventSource(options: SourceOptions): EventSource {
+  const skipMs = Number(options.skip ?? 0) * MS_PER_SECOND;
+  if (!Number.isFinite(skipMs) || skipMs < 0) {
+    throw new Error(`--skip must be 0 or more seconds: ${options.skip}`);
+  }
+  const source = openSource(options);
+  return {
+    label: source.label,
+    *createEvents(startEpochMs) {
+      for (const event of source.createEvents(startEpochMs - skipMs)) {
+        if (event.t >= skipMs) {
+          yield { ...event, t: event.t - skipMs };
+        }
+      }
+    },
   };
 }
