@@ -20,7 +20,7 @@ import { IconButton } from './IconButton';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 72;
-const SIDE_PANEL_WIDTH = 420;
+const SIDE_PANEL_WIDTH = 384;
 const SPRING = { damping: 26, stiffness: 220, mass: 1 };
 
 interface SheetProps {
@@ -102,7 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: 0,
     width: '100%',
     // The alert banner stays visible above the sheet.
-    maxHeight: '60%',
+    maxHeight: '65%',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     borderWidth: BORDER_WIDTHS.passive,

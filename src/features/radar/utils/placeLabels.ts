@@ -1,10 +1,12 @@
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Target } from '../../../store/trafficStore';
 import {
   getSymbolKind,
   isThreat,
   SYMBOL_SIZE,
   SYMBOL_STYLES,
 } from '../../traffic/utils/targetAppearance';
+import { describeEmergency } from '../../traffic/utils/targetText';
 import {
   areOverlapping,
   buildSquare,
@@ -18,7 +20,7 @@ import {
   type Point,
 } from './radarGeometry';
 
-/** With more targets than this, only threats keep their names. */
+/** With more targets than this, names are dropped. */
 const MAX_NAMED_TARGET_COUNT = 10;
 const UNFRAMED_SYMBOL_SIZE = 22;
 const LABEL_GAP = 2;
@@ -55,6 +57,23 @@ export interface LabelLayout {
 function getSymbolBox(plotted: PlottedTarget): Box {
   const { frame } = SYMBOL_STYLES[getSymbolKind(plotted.target)];
   return buildSquare(plotted, frame ? SYMBOL_SIZE : UNFRAMED_SYMBOL_SIZE);
+}
+
+/** The name of these targets is part of their warning or explanation. */
+function isAlwaysNamed(target: Target): boolean {
+  return (
+    isThreat(target) ||
+    target.kind === 'shadow' ||
+    describeEmergency(target) !== null
+  );
+}
+
+/** The values of `hasName` to try, in order. */
+function listNameOptions(target: Target, isCrowded: boolean): boolean[] {
+  if (isAlwaysNamed(target)) {
+    return [true];
+  }
+  return isCrowded ? [false] : [true, false];
 }
 
 function listCandidates(
@@ -96,9 +115,7 @@ export function placeLabels(
     const previousSide = previous.get(target.icaoHex)?.side;
     const sides = previousSide ? [previousSide, ...SIDES] : SIDES;
     const vector = convertPolarToPoint(rotationDeg ?? 0, vectorLength);
-    const candidates = (
-      isCrowded && !isThreat(target) ? [false] : [true, false]
-    )
+    const candidates = listNameOptions(target, isCrowded)
       .flatMap(hasName => listCandidates(plotted, hasName, sides, layout))
       .filter(({ box }) => isInside(box, layout.bounds));
     const clearCandidates = candidates.filter(
@@ -109,8 +126,8 @@ export function placeLabels(
     const freeCandidate = clearCandidates.find(
       ({ box }) => !symbolBoxes.some(symbol => areOverlapping(box, symbol)),
     );
-    const placement = isThreat(target)
-      ? freeCandidate ?? clearCandidates.at(0) ?? candidates.at(-1)
+    const placement = isAlwaysNamed(target)
+      ? freeCandidate ?? clearCandidates.at(0) ?? candidates.at(0)
       : freeCandidate;
     if (placement) {
       placements.set(target.icaoHex, placement);

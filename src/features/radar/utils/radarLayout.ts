@@ -1,11 +1,15 @@
 import { SPACING, TOUCH_SIZES } from '../../../shared/theme/metrics';
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import { clampNumber } from '../../../shared/utils/math';
 import { buildSquare, type Box } from './boxes';
 
 export const ROW_HEIGHT = TOUCH_SIZES.flight;
 
 /** Distance of the range and mute buttons from the sides of the display. */
 export const CORNER_INSET = SPACING.md;
+
+/** A floor for very small windows, and for the frame during a rotation when the area is still the old one. */
+const MIN_DISPLAY_SIZE = 160;
 
 /** What the status row needs beside the display in landscape. */
 const MIN_COLUMN_WIDTH = 336;
@@ -25,13 +29,17 @@ export function computePortraitDisplaySize(area: Size): Size {
   const listHeight = computeListHeight(minRowCount) + 2 * SPACING.sm;
   return {
     width: area.width,
-    height: Math.min(area.width, area.height - listHeight),
+    height: clampNumber(area.height - listHeight, MIN_DISPLAY_SIZE, area.width),
   };
 }
 
 export function computeLandscapeDisplaySize(area: Size): Size {
   return {
-    width: Math.min(area.height, area.width - MIN_COLUMN_WIDTH),
+    width: clampNumber(
+      area.width - MIN_COLUMN_WIDTH,
+      MIN_DISPLAY_SIZE,
+      area.height,
+    ),
     height: area.height,
   };
 }

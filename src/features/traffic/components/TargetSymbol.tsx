@@ -60,6 +60,7 @@ export function TargetSymbol({ kind, rotationDeg }: TargetSymbolProps) {
         <SymbolPath
           d={rotationDeg === null ? DIAMOND_PATH : CHEVRON_PATH}
           fill={isOutline ? colors.background : color}
+          fillOpacity={isOutline ? 0.5 : 1}
           stroke={isOutline ? color : colors.background}
           strokeWidth={isOutline ? 1.8 : 1}
         />
