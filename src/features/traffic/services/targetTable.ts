@@ -58,7 +58,12 @@ export class TargetTable {
   }
 
   removeTrack(address: number) {
-    this.tracks.delete(address);
+    const track = this.tracks.get(address);
+    if (track) {
+      // A call-out that still refers to the track must not be spoken.
+      track.threatLevel = 'none';
+      this.tracks.delete(address);
+    }
   }
 
   removeMatchingTracks(
@@ -66,7 +71,7 @@ export class TargetTable {
   ) {
     this.tracks.forEach((track, address) => {
       if (isMatch(track, address)) {
-        this.tracks.delete(address);
+        this.removeTrack(address);
       }
     });
   }

@@ -12,6 +12,10 @@ import { TargetTable } from './targetTable';
 import type { Situation, TargetTrack } from './targetTrack';
 import { publishTraffic, RisePublicationLimiter } from './trafficPublisher';
 
+function listThreats(tracks: TargetTrack[]): TargetTrack[] {
+  return tracks.filter(track => track.threatLevel !== 'none');
+}
+
 /** Runs reports and ticks through the target table to the announcer and the store. */
 export class TrafficMonitor {
   readonly intake: ReportIntake;
@@ -66,7 +70,7 @@ export class TrafficMonitor {
     if (this.risenTracks.size === 0) {
       return;
     }
-    const risenTracks = Array.from(this.risenTracks);
+    const risenTracks = listThreats(Array.from(this.risenTracks));
     this.risenTracks.clear();
     if (this.limiter.claimPublication(nowMs)) {
       this.updateTraffic(nowMs);
@@ -80,7 +84,7 @@ export class TrafficMonitor {
     const situation = this.getSituation(nowMs);
     const tracks = this.table.evaluateAllTracks(situation);
     tracks.forEach(track => this.announcer.recordLevel(track, nowMs));
-    const threats = tracks.filter(track => track.threatLevel !== 'none');
+    const threats = listThreats(tracks);
     this.availabilityMonitor.updateAvailability(
       situation.ownShip !== null,
       nowMs,

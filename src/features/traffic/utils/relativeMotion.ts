@@ -41,10 +41,8 @@ export function computeRelativeMotion(
   const ownAngle = ((ownShip.trackDeg ?? 0) - bearingDeg) * RADIANS_PER_DEGREE;
   const angle = ((target.trackDeg ?? 0) - bearingDeg) * RADIANS_PER_DEGREE;
   return {
-    rangeRateKt:
-      speedKt * Math.cos(angle) - ownSpeedKt * Math.cos(ownAngle),
-    crossRateKt:
-      speedKt * Math.sin(angle) - ownSpeedKt * Math.sin(ownAngle),
+    rangeRateKt: speedKt * Math.cos(angle) - ownSpeedKt * Math.cos(ownAngle),
+    crossRateKt: speedKt * Math.sin(angle) - ownSpeedKt * Math.sin(ownAngle),
     verticalRateFpm: (target.vsFpm ?? 0) - (ownShip.vsFpm ?? 0),
   };
 }
