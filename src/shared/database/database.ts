@@ -41,20 +41,15 @@ function createExecutor(connection: SqlConnection): SqlExecutor {
   };
 }
 
+/** After a rejection the transaction may still be open: the caller must end it. */
 async function runAtomically<Result>(
   executor: SqlExecutor,
   work: (transaction: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
   await executor.executeSql('BEGIN IMMEDIATE');
-  try {
-    const result = await work(executor);
-    await executor.executeSql('COMMIT');
-    return result;
-  } catch (error) {
-    // SQLite rolls back by itself on a full disk, and ROLLBACK then fails.
-    await Promise.allSettled([executor.executeSql('ROLLBACK')]);
-    throw error;
-  }
+  const result = await work(executor);
+  await executor.executeSql('COMMIT');
+  return result;
 }
 
 async function applyMigrations(executor: SqlExecutor): Promise<void> {
@@ -109,16 +104,27 @@ export function createDatabase(driver: SqlDriver): Database {
     });
   }
 
+  function closeConnection() {
+    const openConnection = connection;
+    connection = null;
+    openConnection?.closeConnection();
+  }
+
   return {
     executeSql: (sql, parameters) =>
       enqueueWork(executor => executor.executeSql(sql, parameters)),
     runTransaction: work =>
-      enqueueWork(executor => runAtomically(executor, work)),
+      enqueueWork(async executor => {
+        try {
+          return await runAtomically(executor, work);
+        } catch (error) {
+          // ROLLBACK fails after an I/O error or a full disk. Closing ends the transaction in any case.
+          await executor.executeSql('ROLLBACK').catch(closeConnection);
+          throw error;
+        }
+      }),
     stopService() {
-      void queue.runExclusive(() => {
-        connection?.closeConnection();
-        connection = null;
-      });
+      void queue.runExclusive(closeConnection);
     },
   };
 }

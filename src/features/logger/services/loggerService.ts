@@ -8,6 +8,7 @@ import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import { useLogbookStore } from '../../../store/logbookStore';
 import { useLoggerStore } from '../../../store/loggerStore';
 import type { OwnShip } from '../../../store/ownShipStore';
+import { publishChanges } from '../../../store/publishChanges';
 import { useTrafficStore } from '../../../store/trafficStore';
 import { readFlight } from '../../logbook/services/flightRepository';
 import type { OwnShipService } from '../../ownship/services/ownShipService';
@@ -60,15 +61,10 @@ export function startLoggerService({
       const minuteCount = Math.floor((t - flight.takeoffAt) / MS_PER_MINUTE);
       activeFlight = { id: flight.id, durationMs: minuteCount * MS_PER_MINUTE };
     }
-    const hasWriteError = writer.hasWriteError && writer.hasPendingWrites();
-    const published = useLoggerStore.getState();
-    if (
-      published.activeFlight?.id !== activeFlight?.id ||
-      published.activeFlight?.durationMs !== activeFlight?.durationMs ||
-      published.hasWriteError !== hasWriteError
-    ) {
-      useLoggerStore.setState({ activeFlight, hasWriteError });
-    }
+    publishChanges(useLoggerStore, {
+      activeFlight,
+      hasWriteError: writer.hasWriteError && writer.hasPendingWrites(),
+    });
   }
 
   function applyStep(step: LoggerStep) {
@@ -106,7 +102,8 @@ export function startLoggerService({
 
   function handleTick(nowMs: number) {
     applyStep(applyTime(machine, nowMs));
-    if (writer.hasWriteError && nowMs - lastRetryMs >= RETRY_INTERVAL_MS) {
+    const isFlushNeeded = writer.hasWriteError || writer.hasPendingWrites();
+    if (isFlushNeeded && nowMs - lastRetryMs >= RETRY_INTERVAL_MS) {
       lastRetryMs = nowMs;
       writer.startFlush();
     }
@@ -133,7 +130,8 @@ export function startLoggerService({
     ) {
       return;
     }
-    const stored = await readFlight(database, flight.id).catch(() => null);
+    // A failed read is no evidence of a change, and cancelling would drop held points.
+    const stored = await readFlight(database, flight.id).catch(() => flight);
     const isUnchanged =
       stored?.takeoffAt === flight.takeoffAt &&
       stored.landingAt === flight.landingAt;

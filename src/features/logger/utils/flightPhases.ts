@@ -4,6 +4,13 @@ import {
   createProgress,
   type FlightProgress,
 } from './flightProgress';
+import {
+  extendLanding,
+  isContinuation,
+  isContinuationExpired,
+  isStopped,
+  type ProvisionalLanding,
+} from './provisionalLanding';
 import type { RecordedPoint } from './trackSampler';
 
 const TAKEOFF_SPEED_KT = 35;
@@ -11,21 +18,10 @@ const TAKEOFF_WINDOW_MS = 3000;
 const LANDING_SPEED_KT = 25;
 const LANDING_WINDOW_MS = 15_000;
 const SPEED_TIMEOUT_MS = 10 * MS_PER_MINUTE;
-const CONTINUATION_TIMEOUT_MS = 10 * MS_PER_MINUTE;
-const CONTINUATION_HEIGHT_FT = 500;
-const STOP_SPEED_KT = 5;
 
 export const MIN_FLIGHT_DURATION_MS = MS_PER_MINUTE;
 
-/** A landing that may yet prove to be slow flight into a headwind. */
-interface ProvisionalLanding {
-  /** The flight up to the start of the landing window. */
-  progress: FlightProgress;
-  laterPoints: RecordedPoint[];
-  hasStopped: boolean;
-}
-
-export interface GroundPhase {
+interface GroundPhase {
   name: 'ground';
   /** The points of the open takeoff window. */
   takeoffPoints: RecordedPoint[];
@@ -56,7 +52,7 @@ export interface FlightEvent {
   points: RecordedPoint[];
 }
 
-export interface PhaseStep {
+interface PhaseStep {
   phase: Phase;
   event?: FlightEvent;
 }
@@ -66,34 +62,6 @@ export const IDLE_PHASE: GroundPhase = {
   takeoffPoints: [],
   landing: null,
 };
-
-function isStopped({ gsKt }: RecordedPoint): boolean {
-  return gsKt !== null && gsKt < STOP_SPEED_KT;
-}
-
-function extendLanding(
-  landing: ProvisionalLanding,
-  point: RecordedPoint,
-  isRecorded: boolean,
-): ProvisionalLanding {
-  return {
-    progress: landing.progress,
-    laterPoints: isRecorded
-      ? [...landing.laterPoints, point]
-      : landing.laterPoints,
-    hasStopped: landing.hasStopped || isStopped(point),
-  };
-}
-
-function isContinuation(landing: ProvisionalLanding, takeoff: RecordedPoint) {
-  const { lastPoint, landings } = landing.progress;
-  return (
-    takeoff.t - lastPoint.t <= CONTINUATION_TIMEOUT_MS &&
-    takeoff.altFt !== null &&
-    landings.takeoffAltFt !== null &&
-    takeoff.altFt - landings.takeoffAltFt >= CONTINUATION_HEIGHT_FT
-  );
-}
 
 function startFlight(
   { takeoffPoints, landing }: GroundPhase,
@@ -146,11 +114,13 @@ function endFlight(
   };
 }
 
-/** True if `point` opens a window. It must then be recorded: a flight starts and ends on a point. */
+/** True if `point` opens a window that has no point of its time yet: a flight starts and ends on a point. */
 export function isWindowStart(phase: Phase, point: RecordedPoint): boolean {
   return phase.name === 'ground'
     ? phase.takeoffPoints.length === 0 && hasTakeoffSpeed(point)
-    : phase.landing === null && hasLandingSpeed(point);
+    : phase.landing === null &&
+        hasLandingSpeed(point) &&
+        point.t > phase.progress.lastPoint.t;
 }
 
 function hasTakeoffSpeed({ gsKt }: RecordedPoint): boolean {
@@ -234,8 +204,7 @@ export function applyTimeouts(phase: Phase, t: number): PhaseStep {
   }
   // A takeoff window that opened in time may still be confirmed.
   const takeoffAt = phase.takeoffPoints[0]?.t ?? t;
-  return phase.landing &&
-    takeoffAt - phase.landing.progress.lastPoint.t > CONTINUATION_TIMEOUT_MS
+  return phase.landing && isContinuationExpired(phase.landing, takeoffAt)
     ? { phase: { ...phase, landing: null } }
     : { phase };
 }

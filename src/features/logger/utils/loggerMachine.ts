@@ -92,10 +92,6 @@ export function applyFix(machine: LoggerMachine, fix: LoggerFix): LoggerStep {
     return acceptFix(machine, fix);
   }
   const elapsedMs = fix.monotonicMs - lastFix.monotonicMs;
-  // Stored times are whole milliseconds and must increase.
-  if (elapsedMs < 1) {
-    return { machine };
-  }
   if (isPositionJump(lastFix, fix, elapsedMs)) {
     const jumpStartMs = machine.jumpStartMs ?? fix.monotonicMs;
     // Without a flight there is no track to protect, and a takeoff to catch.

@@ -53,7 +53,9 @@ export function isPointDue(
 ): boolean {
   return (
     point.t - previous.t >= POINT_INTERVAL_MS ||
-    (previous.trackDeg !== null &&
+    // Reports that arrive in a burst share one time, and stored times must increase.
+    (point.t > previous.t &&
+      previous.trackDeg !== null &&
       point.trackDeg !== null &&
       Math.abs(computeTurnDeg(previous.trackDeg, point.trackDeg)) >
         POINT_TURN_DEG)
