@@ -52,6 +52,13 @@ async function runAtomically<Result>(
   return result;
 }
 
+async function rollBackTransaction(executor: SqlExecutor): Promise<void> {
+  // SQLite may roll back by itself on a full disk, and ROLLBACK would then
+  // fail. A savepoint opens a transaction if there is none.
+  await executor.executeSql('SAVEPOINT before_rollback');
+  await executor.executeSql('ROLLBACK');
+}
+
 async function applyMigrations(executor: SqlExecutor): Promise<void> {
   const [{ user_version: storedVersion }] = await executor.executeSql<{
     user_version: number;
@@ -118,8 +125,8 @@ export function createDatabase(driver: SqlDriver): Database {
         try {
           return await runAtomically(executor, work);
         } catch (error) {
-          // ROLLBACK fails after an I/O error or a full disk. Closing ends the transaction in any case.
-          await executor.executeSql('ROLLBACK').catch(closeConnection);
+          // Closing ends the transaction in any case.
+          await rollBackTransaction(executor).catch(closeConnection);
           throw error;
         }
       }),

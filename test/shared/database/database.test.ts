@@ -121,6 +121,21 @@ describe('queue', () => {
     },
   );
 
+  test('a transaction that SQLite has rolled back by itself keeps the connection', async () => {
+    const { driver, database } = await createItemDatabase();
+    await expect(
+      database.runTransaction(async transaction => {
+        await insertItem(transaction, 'lost');
+        await transaction.executeSql(
+          'INSERT OR ROLLBACK INTO flights (id) VALUES (NULL)',
+        );
+      }),
+    ).rejects.toThrow('NOT NULL');
+
+    driver.openError = new Error('database or disk is full');
+    expect(await listItems(database)).toEqual([]);
+  });
+
   test('a file that cannot be opened keeps its data for a later call', async () => {
     const { driver, database } = await createItemDatabase();
     await insertItem(database, 'kept');
