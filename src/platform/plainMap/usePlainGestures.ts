@@ -43,30 +43,34 @@ export function usePlainGestures({
     setTransform(progressRef.current.transform);
   }
 
-  const config = {
+  function onActivate() {
+    if (progressRef.current.activeCount++ === 0) {
+      onStart();
+    }
+  }
+
+  function onDeactivate() {
+    if (--progressRef.current.activeCount === 0) {
+      onEnd(progressRef.current.transform);
+      progressRef.current.transform = IDENTITY;
+      setTransform(IDENTITY);
+    }
+  }
+
+  const pan = usePanGesture({
     enabled: isInteractive,
     disableReanimated: true,
-    onActivate() {
-      if (progressRef.current.activeCount++ === 0) {
-        onStart();
-      }
-    },
-    onDeactivate() {
-      if (--progressRef.current.activeCount === 0) {
-        onEnd(progressRef.current.transform);
-        progressRef.current.transform = IDENTITY;
-        setTransform(IDENTITY);
-      }
-    },
-  };
-  const pan = usePanGesture({
-    ...config,
+    onActivate,
+    onDeactivate,
     testID: 'plain-map-pan',
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => applyChange(changeX, changeY, 1),
   });
   const pinch = usePinchGesture({
-    ...config,
+    enabled: isInteractive,
+    disableReanimated: true,
+    onActivate,
+    onDeactivate,
     testID: 'plain-map-pinch',
     onUpdate: ({ scaleChange }) => applyChange(0, 0, scaleChange),
   });
