@@ -2,6 +2,7 @@
  * Mocks of the native side of the device libraries, so that tests run each
  * library's real JavaScript. Callbacks and events are asynchronous, as on a phone.
  */
+import { SqlJsDriver } from '../../dev/standins/sqlJsDriver';
 
 function respondLater(callback, ...args) {
   void Promise.resolve().then(() => callback(...args));
@@ -92,7 +93,6 @@ function createStorageMock() {
 
 /** op-sqlite installs a JSI object; this one runs statements in sql.js. */
 function createSqliteMock() {
-  const { SqlJsDriver } = require('../../dev/standins/sqlJsDriver');
   const driver = new SqlJsDriver();
   const open = jest.fn(() => {
     const connection = driver.openConnection();
