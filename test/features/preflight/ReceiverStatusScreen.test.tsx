@@ -193,7 +193,7 @@ describe('location permission', () => {
       platform: createPlatformWithPermission('denied'),
     });
     await pressControl('Allow location');
-    expect(screen.getByText('Location allowed')).toBeTruthy();
+    expect(screen.getByLabelText('Backup GPS: Allowed. OK.')).toBeTruthy();
   });
 
   test.each(['blocked', 'approximate'])(

@@ -12,8 +12,8 @@ export type LinkDiagnosis =
   | 'unreadable'
   | 'portUnavailable';
 
-/** Fewer frames than this, as in the first moments of a link, show no pattern. */
-const MIN_EVIDENCE_FRAME_COUNT = 4;
+/** Fewer frames or datagrams than this, as at the start or end of a link, show no pattern. */
+const MIN_SAMPLE_COUNT = 4;
 /** Working receivers lose up to about 1% of their frames. */
 const MAX_REJECTED_RATIO = 0.1;
 
@@ -28,7 +28,7 @@ export function diagnoseLink({
   if (isPortUnavailable) {
     return 'portUnavailable';
   }
-  if (validFrameCount === 0 && activity.datagramCount > 0) {
+  if (validFrameCount === 0 && activity.datagramCount >= MIN_SAMPLE_COUNT) {
     // Arbitrary bytes contain the encrypted ID too, but less often than rejected frames.
     return activity.encryptedFrameCount > rejectedFrameCount
       ? 'encrypted'
@@ -38,13 +38,12 @@ export function diagnoseLink({
     return connection === 'stale' && isReceiving ? 'noHeartbeat' : connection;
   }
   if (
-    rejectedFrameCount >= MIN_EVIDENCE_FRAME_COUNT &&
+    rejectedFrameCount >= MIN_SAMPLE_COUNT &&
     rejectedFrameCount > validFrameCount * MAX_REJECTED_RATIO
   ) {
     return 'corrupt';
   }
-  return activity.dataFrameCount === 0 &&
-    validFrameCount >= MIN_EVIDENCE_FRAME_COUNT
+  return activity.dataFrameCount === 0 && validFrameCount >= MIN_SAMPLE_COUNT
     ? 'heartbeatsOnly'
     : 'working';
 }

@@ -1,4 +1,5 @@
 import type { LatLon } from '../../../shared/types';
+import type { Attitude } from '../../../store/attitudeStore';
 
 /** Message 10 (own-ship) or 20 (traffic). */
 export interface AircraftReport extends LatLon {
@@ -26,15 +27,7 @@ export interface AircraftReport extends LatLon {
 }
 
 /** Message 0x4C, or 0x65 with sub-ID 1. A field that is invalid or absent is null. */
-export interface AttitudeMessage {
-  pitchDeg: number | null;
-  rollDeg: number | null;
-  headingDeg: number | null;
-  isHeadingMagnetic: boolean;
-  slipDeg: number | null;
-  gLoad: number | null;
-  pressureAltFt: number | null;
-}
+export type AttitudeMessage = Omit<Attitude, 'updatedAt'>;
 
 /** Message 0. */
 export interface Heartbeat {
