@@ -9,7 +9,7 @@ import {
   getTraffic,
   startFlight,
   WARNING_TARGET,
-} from './support';
+} from '../../support/startFlight';
 
 describe('computeAlertLevel', () => {
   test.each([

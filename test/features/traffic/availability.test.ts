@@ -1,4 +1,4 @@
-import { getTraffic, startFlight } from './support';
+import { getTraffic, startFlight } from '../../support/startFlight';
 
 let flight;
 beforeEach(async () => {

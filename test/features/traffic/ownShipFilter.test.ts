@@ -1,4 +1,9 @@
-import { getTarget, getTraffic, startFlight, WARNING_TARGET } from './support';
+import {
+  getTarget,
+  getTraffic,
+  startFlight,
+  WARNING_TARGET,
+} from '../../support/startFlight';
 
 describe('own identity', () => {
   test.each([

@@ -8,7 +8,7 @@ import {
   getTraffic,
   startFlight,
   WARNING_TARGET,
-} from './support';
+} from '../../support/startFlight';
 
 let flight;
 let publicationTimesMs;

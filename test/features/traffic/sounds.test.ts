@@ -4,7 +4,7 @@ import {
   getTraffic,
   startFlight,
   WARNING_TARGET,
-} from './support';
+} from '../../support/startFlight';
 
 const CLEAR_TARGET = { distanceNm: 3 };
 const CAUTION_CALL_OUT = "Traffic, three o'clock, two miles, 400 feet high";

@@ -1,5 +1,10 @@
 import { computeVariationDeg } from '../../../src/shared/utils/magneticVariation';
-import { getTarget, getTraffic, startFlight, WARNING_TARGET } from './support';
+import {
+  getTarget,
+  getTraffic,
+  startFlight,
+  WARNING_TARGET,
+} from '../../support/startFlight';
 
 let flight;
 beforeEach(async () => {

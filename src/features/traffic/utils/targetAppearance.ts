@@ -1,5 +1,6 @@
 import type { ColorName } from '../../../shared/theme/colors';
-import type { BannerLevel, Target } from '../../../store/trafficStore';
+import type { Target } from '../../../store/trafficStore';
+import { getThreatLevel } from './alertLevel';
 
 /** Symbol paths are centred on 0,0, point up, and fit a square of `SYMBOL_SIZE` with their frame. */
 export const SYMBOL_SIZE = 36;
@@ -35,25 +36,19 @@ export const SYMBOL_STYLES = {
 
 export type SymbolKind = keyof typeof SYMBOL_STYLES;
 
-/** The level that the banner would give `target`, or null if it is no threat. */
-export function getThreatLevel(target: Target): BannerLevel | null {
-  if (target.alertLevel !== 'none') {
-    return target.alertLevel;
-  }
-  return target.converging ? 'converging' : null;
-}
-
 export function isThreat(target: Target): boolean {
-  return getThreatLevel(target) !== null;
+  return getThreatLevel(target) !== 'none';
 }
 
 export function getSymbolKind(target: Target): SymbolKind {
   if (target.stale || target.kind === 'shadow') {
     return 'inactive';
   }
-  return (
-    getThreatLevel(target) ?? (target.kind === 'ground' ? 'ground' : 'traffic')
-  );
+  const level = getThreatLevel(target);
+  if (level !== 'none') {
+    return level;
+  }
+  return target.kind === 'ground' ? 'ground' : 'traffic';
 }
 
 export function getTargetTone(target: Target): ColorName {

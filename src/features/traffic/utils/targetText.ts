@@ -8,7 +8,7 @@ import {
 } from '../../../shared/utils/format';
 import { roundToStep } from '../../../shared/utils/math';
 import type { Target } from '../../../store/trafficStore';
-import { getThreatLevel } from './targetAppearance';
+import { getThreatLevel } from './alertLevel';
 
 const TREND_THRESHOLD_FPM = 500;
 const COMPASS_POINTS = ['0', '1', '2', '3', '4', '5', '6', '7'] as const;
@@ -99,7 +99,7 @@ export function formatTargetName(target: Target): string {
 /** The alert level, or why the target is drawn differently; null for ordinary traffic. */
 export function describeStatus(target: Target): string | null {
   const level = getThreatLevel(target);
-  if (level) {
+  if (level !== 'none') {
     return i18n.t(`traffic.level.${level}`);
   }
   if (target.stale) {

@@ -2,10 +2,10 @@ import {
   encodeHeartbeat,
   encodeOwnShipReport,
   encodeTrafficReport,
-} from '../../../dev/simulator/gdl90';
-import { computeDestination } from '../../../src/shared/utils/geodesy';
-import { useTrafficStore } from '../../../src/store/trafficStore';
-import { startTestServices } from '../../support/startTestServices';
+} from '../../dev/simulator/gdl90';
+import { computeDestination } from '../../src/shared/utils/geodesy';
+import { useTrafficStore } from '../../src/store/trafficStore';
+import { startTestServices } from './startTestServices';
 
 const ORIGIN = { lat: 39, lon: -98 };
 
@@ -23,8 +23,12 @@ export function getTarget(icaoHex = 'ABC123') {
  * A target is given by the fields of its report, with `distanceNm` and `bearingDeg`
  * from own-ship for a position. By default it flies as own-ship does, 1.5 NM to the east.
  */
-export async function startFlight({ settings = {}, ownShip = {} } = {}) {
-  const started = await startTestServices({ settings });
+export async function startFlight({
+  ownShip = {},
+  startApp = startTestServices,
+  ...appOptions
+} = {}) {
+  const started = await startApp(appOptions);
   const { platform, services, advanceClock, sendFrames } = started;
   const motion = { altFt: 3000, gsKt: 100, trackDeg: 0, ...ownShip };
 
