@@ -28,7 +28,6 @@ export class BrowserFileExchange implements FileExchange {
     const file = await showFileInput();
     return (
       file && {
-        name: file.name,
         sizeBytes: file.size,
         readChunk: async (offset, byteCount) =>
           new Uint8Array(

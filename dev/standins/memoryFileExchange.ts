@@ -20,13 +20,12 @@ export class MemoryFileExchange implements FileExchange {
   /** Awaited before each operation; a test throws or waits in it. */
   onOperation: ((operation: FileOperation) => void | Promise<void>) | null =
     null;
-  private selection: { name: string; bytes: Uint8Array } | null = null;
+  private selection: Uint8Array | null = null;
 
   /** Sets what the picker returns. Until then, the user cancels it. */
-  selectFile(content: string | Uint8Array, name = 'backup.json') {
-    const bytes =
+  selectFile(content: string | Uint8Array) {
+    this.selection =
       typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    this.selection = { name, bytes };
   }
 
   async pickFile(): Promise<PickedFile | null> {
@@ -34,9 +33,8 @@ export class MemoryFileExchange implements FileExchange {
     if (!this.selection) {
       return null;
     }
-    const { name, bytes } = this.selection;
+    const bytes = this.selection;
     const file: PickedFile = {
-      name,
       sizeBytes: bytes.length,
       readChunk: async (offset, byteCount) => {
         await this.startOperation('read', file);

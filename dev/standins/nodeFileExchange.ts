@@ -1,5 +1,4 @@
 import { appendFile, open, rename, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import type {
   ExportFile,
@@ -25,7 +24,6 @@ export class NodeFileExchange implements FileExchange {
     }
     const handle = await open(inputPath);
     return {
-      name: path.basename(inputPath),
       sizeBytes: (await handle.stat()).size,
       async readChunk(offset, byteCount) {
         const bytes = new Uint8Array(byteCount);

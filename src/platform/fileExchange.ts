@@ -1,5 +1,4 @@
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   /** The range must lie within `sizeBytes` and must not be empty. */
   readChunk(offset: number, byteCount: number): Promise<Uint8Array>;

@@ -79,7 +79,6 @@ async function pickFile(): Promise<PickedFile | null> {
   const path = await copyToExchangeDirectory(document.uri);
   const { size } = await RNFS.stat(path);
   return {
-    name: document.name ?? PICKED_FILE_NAME,
     sizeBytes: size,
     // Reading as UTF-8 would fail where a chunk ends inside a character.
     readChunk: async (offset, byteCount) =>

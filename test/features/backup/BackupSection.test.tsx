@@ -82,3 +82,13 @@ it('disables import during a flight', () => {
   expect(screen.getByLabelText('Import backup')).toBeDisabled();
   expect(screen.getByText('Available after landing')).toBeTruthy();
 });
+
+it("shows the backup's settings in the form after Replace", async () => {
+  await pressControl('Import backup');
+  await pressControl('Replace');
+  await pressControl('Replace logbook');
+  await pressControl('Close');
+
+  expect(screen.getByDisplayValue('N456CD')).toBeTruthy();
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+});

@@ -44,7 +44,6 @@ export function PreviewDialog({
     <AppDialog title={t('backup.preview.title')} onDismiss={onCancel}>
       <AppText variant="caption" tone="textSecondary">
         {t('backup.preview.source', {
-          fileName: backup.file.name,
           date: format(backup.exportedAt, 'PP'),
         })}
       </AppText>
