@@ -59,7 +59,7 @@ test.each([
   ['denied', 0],
 ])('keeps running with notifications %s', async (status, expectedPostCount) => {
   const { service, permissions, execution } = loadExecution('android');
-  permissions.requestNotifications.mockResolvedValue({ status });
+  permissions.request.mockResolvedValue(status);
   await execution.startExecution(true);
   await flushPromises();
 
