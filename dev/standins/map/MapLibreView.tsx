@@ -67,9 +67,11 @@ export function MapLibreView(props: MapViewProps) {
     });
     created.touchZoomRotate.disableRotation();
     created.once('style.load', async () => {
-      for (const [name, url] of Object.entries(images)) {
-        created.addImage(name, (await created.loadImage(String(url))).data);
-      }
+      await Promise.all(
+        Object.entries(images).map(async ([name, url]) =>
+          created.addImage(name, (await created.loadImage(String(url))).data),
+        ),
+      );
       setMap(created);
     });
     created.on('click', ({ lngLat: { lat, lng } }) =>
@@ -96,6 +98,12 @@ export function MapLibreView(props: MapViewProps) {
     return () => created.remove();
   }, [palette]);
 
+  // Marks the map as unfinished for a screenshot.
+  const [isLoading, setIsLoading] = useState(true);
+  useEffect(() => {
+    void map?.once('idle', () => setIsLoading(false));
+  }, [map]);
+
   const hasCameraRef = useRef(false);
   useEffect(() => {
     if (map && camera && size) {
@@ -114,7 +122,11 @@ export function MapLibreView(props: MapViewProps) {
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
-      <div ref={containerRef} style={CONTAINER_STYLE} />
+      <div
+        ref={containerRef}
+        style={CONTAINER_STYLE}
+        data-map-loading={isLoading || undefined}
+      />
       {map &&
         sources.map(source => (
           <MapLibreSource

@@ -39,12 +39,23 @@ function drawRelief(): string {
   return canvas.toDataURL();
 }
 
+/** MapLibre copies inline data several times for each map; a URL is read by its worker. */
+function createJsonUrl(value: object): string {
+  return URL.createObjectURL(new Blob([JSON.stringify(value)]));
+}
+
 function buildSources(): StyleSpecification['sources'] {
   const atlas = JSON.parse(atlasText);
   const [west, south, east, north] = BAY_AREA_BBOX;
   return {
-    land: { type: 'geojson', data: feature(atlas, atlas.objects.nation) },
-    counties: { type: 'geojson', data: mesh(atlas, atlas.objects.counties) },
+    land: {
+      type: 'geojson',
+      data: createJsonUrl(feature(atlas, atlas.objects.nation)),
+    },
+    counties: {
+      type: 'geojson',
+      data: createJsonUrl(mesh(atlas, atlas.objects.counties)),
+    },
     relief: {
       type: 'image',
       url: drawRelief(),

@@ -59,7 +59,6 @@ export function PlainLayer({
         strokeWidth={width}
         strokeOpacity={resolveValue(lineOpacity)}
         strokeDasharray={lineDasharray?.map(length => length * width)}
-        strokeLinecap={lineDasharray ? 'butt' : 'round'}
         strokeLinejoin="round"
       />
     );

@@ -7,6 +7,7 @@ import { Divider } from '../../../shared/components/Divider';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { RoundButton } from '../../../shared/components/RoundButton';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { BORDER_WIDTHS, RADII, SPACING } from '../../../shared/theme/metrics';
 import { MuteButton } from '../../traffic/components/MuteButton';
@@ -49,9 +50,12 @@ export function MapControls({ control }: { control: MapCameraControl }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { isLandscape } = useLayout();
   return (
     <>
-      <View style={styles.zoom}>
+      <View
+        style={[styles.zoom, isLandscape ? styles.topRight : styles.bottomLeft]}
+      >
         <IconButton
           label={t('map.controls.zoomIn')}
           icon="plus"
@@ -83,13 +87,13 @@ export function MapControls({ control }: { control: MapCameraControl }) {
 const useStyles = createStyles(({ colors }) => ({
   zoom: {
     position: 'absolute',
-    left: SPACING.md,
-    bottom: FOOTER_HEIGHT,
     borderRadius: RADII.full,
     borderWidth: BORDER_WIDTHS.passive,
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
+  bottomLeft: { left: SPACING.md, bottom: FOOTER_HEIGHT },
+  topRight: { top: SPACING.md, right: SPACING.md },
   column: {
     position: 'absolute',
     right: SPACING.md,

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { MapPadding } from '../../../platform/map';
 import { MAP_ICONS } from '../../../shared/assets/map';
 import { StatusChip } from '../../../shared/components/StatusChip';
-import { useLayout } from '../../../shared/hooks/useLayout';
 import { SPACING } from '../../../shared/theme/metrics';
+import type { Size } from '../../../shared/types';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useOwnShipStore } from '../../../store/ownShipStore';
 import { isPositionCovered } from '../../../store/regionCoverage';
@@ -18,6 +18,7 @@ import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
 
 interface TrafficMapProps {
+  size: Size;
   /** What the top bar and the system cover. */
   padding: MapPadding;
   selectedIcaoHex: string | null;
@@ -26,12 +27,12 @@ interface TrafficMapProps {
 }
 
 export function TrafficMap({
+  size,
   padding,
   selectedIcaoHex,
   onSelect,
 }: TrafficMapProps) {
   const { t } = useTranslation();
-  const { width, height } = useLayout();
   const ownShip = useFocusedStore(useOwnShipStore, state => state.ownShip);
   const control = useMapCamera(ownShip, padding);
   const { viewport } = control;
@@ -39,14 +40,20 @@ export function TrafficMap({
     isPositionCovered(regions, viewport.center),
   );
 
+  const viewBox = {
+    ...size,
+    x: (padding.right - padding.left) / 2,
+    y: (padding.bottom - padding.top) / 2,
+  };
   // Reaches the farthest corner at any bearing.
-  const radiusDp = Math.hypot(width + padding.left, height + padding.top) / 2;
+  const radiusDp =
+    Math.hypot(size.width + padding.left, size.height + padding.top) / 2;
   const airports = useAirportSources(viewport, radiusDp);
   const trail = useTrailSources(ownShip);
   const traffic = useTrafficSources({
     ownShip,
     viewport,
-    radiusDp,
+    viewBox,
     selectedIcaoHex,
   });
 

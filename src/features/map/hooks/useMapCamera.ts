@@ -7,8 +7,8 @@ import { TICK_INTERVAL_MS } from '../../../shared/utils/ticker';
 import type { OwnShip } from '../../../store/ownShipStore';
 import { OVERVIEW_VIEWPORT, useInitialCenter } from './useInitialCenter';
 
-/** About 12 NM across a phone. */
-const DEFAULT_ZOOM = 10;
+/** About 10 NM across a phone. */
+const DEFAULT_ZOOM = 10.4;
 /** A pinch that leaves own-ship this near the centre only zooms, and the map keeps following. */
 const MAX_PINCH_DRIFT_DP = 90;
 const MIN_PINCH_ZOOM_CHANGE = 0.1;

@@ -9,7 +9,7 @@ import type { OwnShip } from '../../../store/ownShipStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { useTrafficStore } from '../../../store/trafficStore';
 import { measureLabel } from '../../radar/components/TargetLabel';
-import { buildSquare } from '../../radar/utils/boxes';
+import { buildSquare, type Box } from '../../radar/utils/boxes';
 import { findTappedTarget } from '../../radar/utils/findTappedTarget';
 import {
   placeLabels,
@@ -21,13 +21,11 @@ import { buildOwnShipSource, buildRingSources } from '../utils/ownShipSources';
 import { plotTargets } from '../utils/plotTargets';
 import { buildTargetSources } from '../utils/targetSources';
 
-/** The map can be panned, so labels have no edge to keep inside. */
-const UNBOUNDED = buildSquare({ x: 0, y: 0 }, Infinity);
-
 interface TrafficView {
   ownShip: OwnShip | null;
   viewport: MapViewport;
-  radiusDp: number;
+  /** The visible area, from the centre of `viewport`. */
+  viewBox: Box;
   selectedIcaoHex: string | null;
 }
 
@@ -35,7 +33,7 @@ interface TrafficView {
 export function useTrafficSources({
   ownShip,
   viewport,
-  radiusDp,
+  viewBox,
   selectedIcaoHex,
 }: TrafficView) {
   const theme = useTheme();
@@ -51,11 +49,11 @@ export function useTrafficSources({
   const previousLabelsRef = useRef<LabelPlacements>(new Map());
 
   const isApproximate = ownShip?.isAltitudeApproximate ?? false;
-  const mappedTargets = plotTargets(targets, ownShip, viewport, radiusDp);
+  const mappedTargets = plotTargets(targets, ownShip, viewport, viewBox);
   const labels = placeLabels(
     mappedTargets,
     {
-      bounds: UNBOUNDED,
+      bounds: viewBox,
       obstacles: ownShip
         ? [buildSquare(projectPosition(viewport, ownShip), SYMBOL_SIZE)]
         : [],

@@ -19,6 +19,7 @@ export function MovingMapScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
+  const [size, onLayout] = useMeasuredSize();
   const [barSize, onBarLayout] = useMeasuredSize();
   const [selectedIcaoHex, setSelectedIcaoHex] = useState<string | null>(null);
   const closeSheet = useCallback(() => setSelectedIcaoHex(null), []);
@@ -36,17 +37,21 @@ export function MovingMapScreen() {
   );
 
   return (
-    <View style={styles.screen}>
-      <TrafficMap
-        padding={padding}
-        selectedIcaoHex={selectedIcaoHex}
-        onSelect={setSelectedIcaoHex}
-      />
+    <View style={styles.screen} onLayout={onLayout}>
+      {size && (
+        <TrafficMap
+          size={size}
+          padding={padding}
+          selectedIcaoHex={selectedIcaoHex}
+          onSelect={setSelectedIcaoHex}
+        />
+      )}
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <View
         style={[
           styles.touchThrough,
           isLandscape && styles.sideBar,
-          { marginTop: insets.top, marginLeft: insets.left },
+          { marginLeft: insets.left },
         ]}
       >
         <View style={styles.touchThrough} onLayout={onBarLayout}>
@@ -71,6 +76,7 @@ export function MovingMapScreen() {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarScrim: { backgroundColor: colors.backdrop },
   touchThrough: { pointerEvents: 'box-none' },
   sideBar: { width: SIDE_BAR_WIDTH, maxWidth: '55%' },
   readouts: {

@@ -15,12 +15,19 @@ import {
   listAirportsInBounds,
   type Airport,
 } from '../../airports/utils/airportLookup';
+import { isPublishedCode } from '../../airports/utils/airportTableFormat';
 import { getIconName } from './iconNames';
 
 const MIN_ZOOMS = { large: 5, medium: 7, small: 9 };
+/** Airstrips without a published code are mostly private, and their names are long. */
+const UNPUBLISHED_MIN_ZOOM = 11;
 const MAX_AIRPORT_COUNT = 80;
 const MIN_SEPARATION_DP = 56;
 const MAX_LABEL_LENGTH = 16;
+
+function getMinZoom({ identifier, size }: Airport): number {
+  return isPublishedCode(identifier) ? MIN_ZOOMS[size] : UNPUBLISHED_MIN_ZOOM;
+}
 
 /** Of two airports that would overlap, the larger one stays. */
 export function selectAirports(
@@ -36,7 +43,7 @@ export function selectAirports(
   return listAirportsInBounds(bbox, MAX_AIRPORT_COUNT).filter(airport => {
     const { x, y } = projectPosition(viewport, airport);
     const isShown =
-      viewport.zoom >= MIN_ZOOMS[airport.size] &&
+      viewport.zoom >= getMinZoom(airport) &&
       occupied.every(
         other => Math.hypot(other.x - x, other.y - y) >= MIN_SEPARATION_DP,
       );

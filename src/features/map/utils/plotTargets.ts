@@ -6,12 +6,16 @@ import {
   projectPosition,
 } from '../../../shared/utils/mercator';
 import type { Target } from '../../../store/trafficStore';
+import { areOverlapping, buildSquare, type Box } from '../../radar/utils/boxes';
 import type { PlottedTarget } from '../../radar/utils/radarGeometry';
 import {
   getVectorLengthNm,
   isThreat,
   limitDrawnTargets,
 } from '../../traffic/utils/targetAppearance';
+
+/** A target this far outside the view can still reach it with its vector. */
+const CULLING_MARGIN_DP = 60;
 
 /** `x` and `y` are from the centre of the viewport. */
 export interface MappedTarget extends PlottedTarget {
@@ -32,12 +36,12 @@ function findPosition(
     : null;
 }
 
-/** The threats, and the most urgent targets within `radiusDp` of the centre, in order of urgency. */
+/** The threats, and the most urgent targets in or near `viewBox`, in order of urgency. */
 export function plotTargets(
   targets: Target[],
   ownShip: LatLon | null,
   viewport: MapViewport,
-  radiusDp: number,
+  viewBox: Box,
 ): MappedTarget[] {
   const { center, zoom, bearingDeg } = viewport;
   const nmPerDp = computeNmPerDp(center.lat, zoom);
@@ -46,7 +50,10 @@ export function plotTargets(
     const position = findPosition(target, ownShip, bearingDeg);
     if (position) {
       const { x, y } = projectPosition(viewport, position);
-      if (Math.hypot(x, y) <= radiusDp || isThreat(target)) {
+      if (
+        areOverlapping(viewBox, buildSquare({ x, y }, 2 * CULLING_MARGIN_DP)) ||
+        isThreat(target)
+      ) {
         const { trackDeg } = target;
         const rotationDeg = trackDeg === null ? null : trackDeg - bearingDeg;
         const vectorLength = getVectorLengthNm(target) / nmPerDp;

@@ -6,8 +6,7 @@ import { ICON_PIXEL_RATIO, type LayerStyles } from '../../map';
 const LABEL_FONT_STACK = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
 export function buildLineStyle(style: LayerStyles['line']) {
-  const lineCap = style.lineDasharray ? 'butt' : 'round';
-  return { ...style, lineCap, lineJoin: 'round' } as const;
+  return { ...style, lineJoin: 'round' } as const;
 }
 
 export function buildIconStyle(style: LayerStyles['icon']) {
