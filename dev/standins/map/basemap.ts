@@ -9,7 +9,7 @@ import { BAY_AREA_BBOX } from './storeReadyRegion';
 
 const WATER_COLORS: Record<Palette, string> = {
   day: '#081735',
-  night: '#01030B',
+  night: '#00020A',
 };
 const RELIEF_SIZE_PX = 900;
 

@@ -20,7 +20,7 @@ const DAY_MAP_COLORS = {
 export const MAP_COLORS: Record<Palette, typeof DAY_MAP_COLORS> = {
   day: DAY_MAP_COLORS,
   night: {
-    background: '#07090F',
+    background: '#0B0E16',
     basemapTint: '#00000A99',
     hillShadow: '#000000',
     hillHighlight: '#1C2230',

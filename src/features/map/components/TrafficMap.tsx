@@ -5,7 +5,7 @@ import type { MapPadding } from '../../../platform/map';
 import { MAP_ICONS } from '../../../shared/assets/map';
 import { StatusChip } from '../../../shared/components/StatusChip';
 import { SPACING } from '../../../shared/theme/metrics';
-import type { Size } from '../../../shared/types';
+import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useOwnShipStore } from '../../../store/ownShipStore';
 import { isPositionCovered } from '../../../store/regionCoverage';
