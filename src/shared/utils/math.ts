@@ -6,3 +6,13 @@ export function clampNumber(value: number, min: number, max: number): number {
 export function roundToStep(value: number, step: number): number {
   return Math.round(value / step) * step;
 }
+
+/** `fraction` 0 gives `from` and 1 gives `to`. */
+export function interpolateLinear(
+  from: number,
+  to: number,
+  fraction: number,
+): number {
+  'worklet';
+  return from + (to - from) * fraction;
+}
