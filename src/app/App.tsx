@@ -29,7 +29,7 @@ export function App({ platform, services }: AppProps) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
+        <KeyboardProvider preload={false}>
           <I18nextProvider i18n={i18n}>
             <ServiceProviders platform={platform} services={services}>
               {isLoaded && (

@@ -30,4 +30,8 @@ export const SCENES: Record<string, Scene> = {
   },
   'legal-disclaimer': showSettings(({ pressControl }) => pressControl('Disclaimer')),
   'legal-about': showSettings(({ pressControl }) => pressControl('About Tallyho')),
+  'legal-licences': showSettings(async ({ pressControl }) => {
+ await pressControl('About Tallyho');
+ await pressControl('Licences');
+}),
 };

@@ -23,6 +23,7 @@ test('labels the altitude as pressure altitude without a GPS altitude', async ()
 
 test('prefers the GPS altitude', async () => {
   const flight = await renderFlight();
+  flight.sendReports();
   flight.sendFrames(
     encodeDeviceId({ isAltitudeMsl: true }),
     encodeGeometricAltitude({ altFt: 3420 }),

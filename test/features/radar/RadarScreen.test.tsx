@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -222,7 +223,9 @@ describe('target sheet', () => {
     });
 
     act(() =>
-      fireGestureHandler(getByGestureTestId('radar-tap'), [{ x: 195, y: 158 }]),
+      fireGestureHandler(getByGestureTestId('radar-tap'), [
+        { state: State.ACTIVE, x: 195, y: 158 },
+      ]),
     );
 
     expect(screen.getByRole('heading', { name: 'N512KP' })).toBeOnTheScreen();

@@ -9,6 +9,7 @@ import { StackHeader } from '../../../shared/components/StackHeader';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useReceiverStore } from '../../../store/receiverStore';
+import { BackgroundNotice } from '../../background/components/BackgroundNotice';
 import { useTrafficService } from '../../traffic/hooks/useTrafficService';
 import { CheckRow } from '../components/CheckRow';
 import { ConnectionHelp } from '../components/ConnectionHelp';
@@ -74,6 +75,7 @@ export function ReceiverStatusScreen() {
             />
           ))}
         </RowGroup>
+        <BackgroundNotice />
         {isLandscape && testSoundButton}
         <ConnectionHelp />
       </ScrollContent>
