@@ -9,8 +9,8 @@ import {
   type WeatherReport,
 } from '../../../store/weatherStore';
 import type { ReceiverService } from '../../receiver/services/receiverService';
-import { decodeUplink } from '../utils/decodeUplink';
 import { ReportCache } from './reportCache';
+import { RECORDS_PER_TICK, UplinkQueue } from './uplinkQueue';
 import { saveReports, selectReports } from './weatherRepository';
 
 /** Uplinks arrive several times a second, which is faster than a list can be read. */
@@ -20,7 +20,7 @@ const MIN_SAVE_INTERVAL_MS = 10_000;
 const EXPIRY_INTERVAL_MS = 10_000;
 
 export interface WeatherService extends Service {
-  /** Saves pending changes, then resolves with every row of the database. */
+  /** Decodes and saves all that is pending, then resolves with every row of the database. */
   readStoredReports(): Promise<WeatherReport[]>;
 }
 
@@ -38,6 +38,7 @@ export function startWeatherService({
   database,
   receiver,
 }: WeatherDependencies): WeatherService {
+  const uplinks = new UplinkQueue();
   const cache = new ReportCache();
   const storageLock = new Mutex();
   /** Compared by identity, so a report that is received again is saved again. */
@@ -55,8 +56,12 @@ export function startWeatherService({
   }
 
   function handleUplink(payload: Uint8Array) {
-    for (const rawText of decodeUplink(payload)) {
-      if (cache.addRecord(rawText, clock.getEpochMs())) {
+    uplinks.enqueueUplink(payload, clock.getEpochMs());
+  }
+
+  function decodeUplinks(recordBudget: number) {
+    for (const { rawText, receivedAt } of uplinks.takeRecords(recordBudget)) {
+      if (cache.addRecord(rawText, receivedAt)) {
         markChanged();
       }
     }
@@ -114,6 +119,7 @@ export function startWeatherService({
   }
 
   const stopTicks = ticker.onTick(nowMs => {
+    decodeUplinks(RECORDS_PER_TICK);
     if (nowMs >= nextExpiryMs) {
       nextExpiryMs = nowMs + EXPIRY_INTERVAL_MS;
       removeExpiredReports();
@@ -132,6 +138,7 @@ export function startWeatherService({
 
   return {
     async readStoredReports() {
+      decodeUplinks(Infinity);
       removeExpiredReports();
       await synchronizeStorage();
       return selectReports(database);

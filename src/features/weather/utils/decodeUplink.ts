@@ -3,9 +3,9 @@ import { decodeDlacRecords } from './dlac';
 export const UAT_HEADER_LENGTH = 8;
 export const UAT_FLAGS_OFFSET = 6;
 export const APPLICATION_DATA_VALID_MASK = 0x20;
-export const FRAME_HEADER_LENGTH = 2;
 export const TEXT_PRODUCT_ID = 413;
 
+const FRAME_HEADER_LENGTH = 2;
 const APDU_FRAME_TYPE = 0;
 const SEGMENTED_MASK = 0x02;
 /** Header length of an unsegmented APDU, indexed by its time option. */

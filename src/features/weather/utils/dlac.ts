@@ -1,5 +1,5 @@
-export const DLAC_END_OF_TEXT = 0;
-export const DLAC_TAB = 28;
+const DLAC_END_OF_TEXT = 0;
+const DLAC_TAB = 28;
 export const DLAC_RECORD_SEPARATOR = 29;
 export const DLAC_BITS_PER_CODE = 6;
 

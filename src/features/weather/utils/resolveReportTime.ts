@@ -14,7 +14,7 @@ export function resolveReportTime(
   { day, hour, minute = 0 }: ReportTime,
   referenceEpochMs: number,
 ): number | null {
-  if (day < 1 || hour > 24 || minute > 59) {
+  if (!(day >= 1 && hour <= 24 && minute <= 59)) {
     return null;
   }
   const reference = new Date(referenceEpochMs);

@@ -1,0 +1,114 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../shared/components/AppText';
+import { Card } from '../../../shared/components/Card';
+import { Divider } from '../../../shared/components/Divider';
+import { SPACING } from '../../../shared/theme/metrics';
+import type { DatedReport } from '../../../store/weatherStore';
+import { computeFlightCategory } from '../utils/conditions';
+import {
+  formatAge,
+  formatLocalTime,
+  formatRawText,
+  formatStationDistance,
+  joinDetails,
+} from '../utils/formatReport';
+import { computeAgeMs, isReportCurrent } from '../utils/reportAge';
+import { summarizeReport } from '../utils/summarizeReport';
+import { CategoryBadge } from './CategoryBadge';
+import { ConditionReadouts } from './ConditionReadouts';
+
+interface ReportCardProps {
+  report: DatedReport;
+  nowEpochMs: number;
+  stationName?: string | null;
+  distanceNm?: number | null;
+  /** Replaces the decoded conditions. */
+  children?: ReactNode;
+}
+
+export function ReportCard({
+  report,
+  nowEpochMs,
+  stationName = null,
+  distanceNm = null,
+  children,
+}: ReportCardProps) {
+  const { t } = useTranslation();
+  const summary = useMemo(
+    () => summarizeReport(report, nowEpochMs),
+    [report, nowEpochMs],
+  );
+  const ageMs = computeAgeMs(report, nowEpochMs);
+  const isCurrent = isReportCurrent(report, nowEpochMs);
+
+  return (
+    <Card>
+      <View>
+        <View style={styles.header}>
+          <AppText variant="title">{report.station}</AppText>
+          {summary && (
+            <CategoryBadge
+              conditions={summary.conditions}
+              isCurrent={isCurrent}
+            />
+          )}
+          <AppText
+            variant="caption"
+            tone={isCurrent ? 'textSecondary' : 'caution'}
+            style={styles.age}
+          >
+            {formatAge(ageMs)}
+          </AppText>
+        </View>
+        {stationName !== null && (
+          <AppText variant="caption" numberOfLines={1}>
+            {stationName}
+          </AppText>
+        )}
+        <AppText variant="caption" tone="textSecondary">
+          {joinDetails([
+            report.kind,
+            distanceNm !== null && formatStationDistance(distanceNm),
+            t('weather.received', { time: formatLocalTime(report.receivedAt) }),
+          ])}
+        </AppText>
+      </View>
+      {!isCurrent && (
+        <AppText variant="caption" tone="caution">
+          {t(ageMs === null ? 'weather.futureReport' : 'weather.oldReport')}
+        </AppText>
+      )}
+      {summary ? (
+        children ?? <ConditionReadouts conditions={summary.conditions} />
+      ) : (
+        <AppText variant="caption">{t('weather.undecoded')}</AppText>
+      )}
+      {summary?.deterioration && !children && (
+        <AppText variant="caption" weight="heavy">
+          {t('weather.forecast.deterioration', {
+            category: computeFlightCategory(summary.deterioration.conditions),
+            time: formatLocalTime(summary.deterioration.endsAt),
+          })}
+        </AppText>
+      )}
+      <Divider />
+      <AppText variant="mono" tone="textSecondary">
+        {formatRawText(report.rawText)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginBottom: 2,
+  },
+  age: { marginLeft: 'auto' },
+});

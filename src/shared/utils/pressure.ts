@@ -1,0 +1,1 @@
+export const HPA_PER_INHG = 33.86389;

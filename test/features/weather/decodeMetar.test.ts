@@ -1,0 +1,99 @@
+import { computeFlightCategory } from '../../../src/features/weather/utils/conditions';
+import { decodeMetar } from '../../../src/features/weather/utils/decodeMetar';
+import {
+  formatAirData,
+  formatCeiling,
+  formatPhenomena,
+  formatVisibility,
+  formatWind,
+} from '../../../src/features/weather/utils/formatConditions';
+import { UNKNOWN_VALUE } from '../../../src/shared/utils/format';
+
+function decodeGroups(groups) {
+  return decodeMetar(`METAR KSFO 101756Z ${groups} 14/09 A3004=`);
+}
+
+test.each([
+  ['1/2SM FG CLR', 'LIFR'],
+  ['1 1/2SM BR SCT005', 'IFR'],
+  ['10SM BKN030', 'MVFR'],
+  ['29015KT', null],
+  ['10SM BKN031', 'VFR'],
+  ['10SM OVC010', 'MVFR'],
+  ['10SM OVC009', 'IFR'],
+  ['10SM OVC005', 'IFR'],
+  ['10SM OVC004', 'LIFR'],
+  ['10SM OVC000', 'LIFR'],
+  ['10SM VV003', 'LIFR'],
+  ['10SM FEW002 SCT004 BKN040', 'VFR'],
+  ['6SM CLR', 'VFR'],
+  ['5SM CLR', 'MVFR'],
+  ['3SM CLR', 'MVFR'],
+  ['2 3/4SM CLR', 'IFR'],
+  ['1SM CLR', 'IFR'],
+  ['M1SM CLR', 'LIFR'],
+  ['1/16SM CLR', 'LIFR'],
+  ['1 \n     1/2SM CLR', 'IFR'],
+  ['4800 HZ SKC', 'MVFR'],
+  ['CAVOK', 'VFR'],
+  ['10SM CLR RMK OVC002 1/2SM', 'VFR'],
+])('the flight category of %j is %s', (groups, expectedCategory) => {
+  expect(computeFlightCategory(decodeGroups(groups))).toBe(expectedCategory);
+});
+
+test.each([
+  ['31012KT', '310° 12 kt'],
+  ['28009G17KT 250V310', '280° 9G17'],
+  ['VRB04KT', 'VRB 4 kt'],
+  ['00000KT', 'Calm'],
+  ['09010MPS', '090° 19 kt'],
+  ['012005KT', UNKNOWN_VALUE],
+])('the wind %s is shown as "%s"', (groups, expectedText) => {
+  expect(formatWind(decodeGroups(groups).wind)).toBe(expectedText);
+});
+
+test.each([
+  ['10SM', '10 SM'],
+  ['P6SM', '6+ SM'],
+  ['1 1/2SM', '1½ SM'],
+  ['M1/4SM', '<¼ SM'],
+  ['0SM', '0 SM'],
+  ['9999', '6+ SM'],
+  ['CLR', UNKNOWN_VALUE],
+])('the visibility of %s is shown as "%s"', (groups, expectedText) => {
+  expect(formatVisibility(decodeGroups(groups).visibility)).toBe(expectedText);
+});
+
+test.each([
+  ['SCT010 BKN022 OVC040', '2,200 ft'],
+  ['CLR', 'None'],
+  ['BKN///', UNKNOWN_VALUE],
+  ['10SM', UNKNOWN_VALUE],
+])('the ceiling of %s is shown as "%s"', (groups, expectedText) => {
+  expect(formatCeiling(decodeGroups(groups).ceilingFt)).toBe(expectedText);
+});
+
+test('weather codes are shown as words', () => {
+  expect(formatPhenomena(decodeGroups('-SHRA FZFG +TSGR'))).toBe(
+    'Light rain showers, freezing fog, thunderstorm, heavy hail',
+  );
+});
+
+test.each(['A2992=', 'Q1013='])(
+  'decodes negative temperatures and a final %s',
+  group => {
+    const text = formatAirData(
+      decodeMetar(`SPECI KSFO 101756Z M03/M10 ${group}`),
+    );
+    expect(text.replace(/\s/g, ' ')).toMatch(
+      /^−3 °C · dew −10 °C · 29\.9[12] inHg$/,
+    );
+  },
+);
+
+test.each(['METAR KSFO NIL=', 'METAR KSFO 101756Z #?! ////'])(
+  'returns null for "%s"',
+  rawText => {
+    expect(decodeMetar(rawText)).toBeNull();
+  },
+);
