@@ -1,4 +1,5 @@
 import type { MapViewport } from '../../platform/map';
+import type { Size } from '../hooks/useMeasuredSize';
 import type { BoundingBox, LatLon } from '../types';
 import { computeTurnDeg } from './angles';
 import { EARTH_RADIUS_NM } from './geodesy';
@@ -9,11 +10,6 @@ import { RADIANS_PER_DEGREE } from './units';
 export interface Offset {
   x: number;
   y: number;
-}
-
-interface Extent {
-  width: number;
-  height: number;
 }
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
@@ -74,7 +70,7 @@ export function unprojectOffset(
 /** The bounds of a north-up rectangle around the centre. West or east passes ±180 across the antimeridian. */
 export function computeVisibleBounds(
   viewport: MapViewport,
-  { width, height }: Extent,
+  { width, height }: Size,
 ): BoundingBox {
   const center = {
     lat: viewport.center.lat,
@@ -89,7 +85,7 @@ export function computeVisibleBounds(
 /** The north-up viewport that just holds the bounds. Its zoom is infinite for a single point. */
 export function computeFittingViewport(
   [west, south, east, north]: BoundingBox,
-  { width, height }: Extent,
+  { width, height }: Size,
 ): MapViewport {
   const top = computeMercatorY(north);
   const bottom = computeMercatorY(south);
