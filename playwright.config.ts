@@ -5,9 +5,11 @@ import { E2E_BASE_URL, E2E_HTTP_PORT, E2E_UDP_PORT } from './test/e2e/ports';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  testMatch: '*.spec.ts',
-  // Every page receives every datagram, so tests cannot run in parallel.
-  workers: 1,
+  projects: [
+    // Every preview page receives every datagram, so these cannot run in parallel.
+    { name: 'preview', testIgnore: 'scenes.spec.ts', workers: 1 },
+    { name: 'scenes', testMatch: 'scenes.spec.ts', fullyParallel: true },
+  ],
   // The first page load waits for Vite to fill its cache.
   timeout: 300_000,
   expect: { timeout: 30_000 },

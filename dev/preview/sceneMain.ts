@@ -12,7 +12,6 @@ const scenes: Record<string, Scene> = Object.assign(
 );
 
 const api: ScenePageApi = {
-  listSceneNames: () => Object.keys(scenes),
   playScene: name => playScene(scenes[name]),
   setAppearance: appearance =>
     useSettingsStore.setState(({ settings }) => ({

@@ -6,6 +6,7 @@ import { chromium, type Browser } from '@playwright/test';
 import { getErrorMessage } from '../../src/shared/utils/getErrorMessage';
 import { getChromiumLaunchOptions } from '../preview/findChromium';
 import { startViteServer } from '../preview/viteServer';
+import { listSceneNames } from './listScenes';
 import { applyVariant, openScenePage } from './scenePage';
 import { ALL_VARIANTS, DEVICES, formatVariant, QUICK_VARIANTS } from './variants';
 
@@ -16,13 +17,8 @@ const { values: options, positionals: namePrefixes } = parseArgs({
   options: { quick: { type: 'boolean' } },
 });
 
-async function listSceneNames(browser: Browser, baseUrl: string) {
-  const page = await browser.newPage();
-  page.on('pageerror', error => console.error(error));
-  await openScenePage(page, baseUrl);
-  const names = await page.evaluate(() => window.scenePage.listSceneNames());
-  await page.close();
-  return names.filter(name => namePrefixes.length === 0 || namePrefixes.some(prefix => name.startsWith(prefix)));
+function isSelected(sceneName: string): boolean {
+  return namePrefixes.length === 0 || namePrefixes.some(prefix => sceneName.startsWith(prefix));
 }
 
 function reportFailure(sceneName: string, message: string) {
@@ -35,7 +31,7 @@ async function captureScene(browser: Browser, baseUrl: string, name: string) {
   page.on('pageerror', error => reportFailure(name, error.message));
   page.on('console', message => {
     if (message.type() === 'error') {
-      console.error(`${name}: console error: ${message.text()}`);
+      reportFailure(name, message.text());
     }
   });
   await openScenePage(page, baseUrl);
@@ -52,7 +48,7 @@ async function captureScenes() {
   const { server, baseUrl } = await startViteServer({ port: 0 });
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
-    for (const name of await listSceneNames(browser, baseUrl)) {
+    for (const name of listSceneNames().filter(isSelected)) {
       await captureScene(browser, baseUrl, name);
     }
   } finally {

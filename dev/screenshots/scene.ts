@@ -30,7 +30,6 @@ export interface Scene {
 export type Appearance = Pick<Settings, 'palette' | 'fontScale'>;
 
 export interface ScenePageApi {
-  listSceneNames(): string[];
   playScene(name: string): Promise<void>;
   setAppearance(appearance: Appearance): void;
 }

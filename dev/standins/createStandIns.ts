@@ -4,6 +4,7 @@ import { FakeBackgroundExecution } from './fakeBackgroundExecution';
 import { FakeDatagramSource } from './fakeDatagramSource';
 import {
   FakeAppLifecycle,
+  FakeBackButton,
   FakeKeepAwake,
   FakeLocationProvider,
   FakeNetworkMonitor,
@@ -37,7 +38,7 @@ export function createStandIns<StandInClock extends Clock>(
     tones: audio,
     vibrator: audio,
   } satisfies ServicePlatform;
-  return { ...platform, audio };
+  return { ...platform, audio, backButton: new FakeBackButton() };
 }
 
 export type StandIns<StandInClock extends Clock> = ReturnType<

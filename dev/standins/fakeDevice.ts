@@ -1,4 +1,5 @@
 import type { AppLifecycle } from '../../src/platform/appLifecycle';
+import type { BackButton } from '../../src/platform/backButton';
 import type { KeepAwake } from '../../src/platform/keepAwake';
 import type { KeyValueStorage } from '../../src/platform/keyValueStorage';
 import type { DeviceFix, LocationProvider } from '../../src/platform/location';
@@ -77,6 +78,21 @@ export class FakePermissions implements Permissions {
 
   async openSystemSettings() {
     this.settingsOpenCount++;
+  }
+}
+
+export class FakeBackButton implements BackButton {
+  private readonly handlers = new Set<() => void>();
+
+  interceptPresses(onPress: () => void) {
+    this.handlers.add(onPress);
+    return () => {
+      this.handlers.delete(onPress);
+    };
+  }
+
+  pressButton() {
+    [...this.handlers].at(-1)?.();
   }
 }
 

@@ -9,7 +9,6 @@ import { RegionServiceContext } from '../features/offline/hooks/useRegionService
 import { OwnShipServiceContext } from '../features/ownship/hooks/useOwnShipService';
 import { ReceiverServiceContext } from '../features/receiver/hooks/useReceiverService';
 import { TrafficServiceContext } from '../features/traffic/hooks/useTrafficService';
-import { WeatherServiceContext } from '../features/weather/hooks/useWeatherService';
 import type { Platform } from '../platform/platform';
 import { PlatformContext } from '../shared/hooks/usePlatform';
 import { SettingsServiceContext } from '../store/hooks/useSettingsService';
@@ -39,9 +38,7 @@ export function ServiceProviders({
                     <OwnShipServiceContext value={services.ownShip}>
                       <ReceiverServiceContext value={services.receiver}>
                         <TrafficServiceContext value={services.traffic}>
-                          <WeatherServiceContext value={services.weather}>
-                            {children}
-                          </WeatherServiceContext>
+                          {children}
                         </TrafficServiceContext>
                       </ReceiverServiceContext>
                     </OwnShipServiceContext>

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { SpeechSynthesizer, TonePlayer, Vibrator } from './audio';
+import type { BackButton } from './backButton';
 import type { BackgroundExecution } from './backgroundExecution';
 import type { Clock } from './clock';
 import type { DatagramSource } from './datagramSource';
@@ -33,5 +34,6 @@ export interface ServicePlatform {
 }
 
 export interface Platform extends ServicePlatform {
+  backButton: BackButton;
   map: MapRenderer;
 }

@@ -8,6 +8,7 @@ import { createSpeechSynthesizer } from './createSpeechSynthesizer';
 import { createTonePlayer } from './createTonePlayer';
 import { createMapboxPlatform } from './mapbox/createMapboxPlatform';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
+import { nativeBackButton } from './nativeBackButton';
 import { nativeDatagramSource } from './nativeDatagramSource';
 import { nativeFileExchange } from './nativeFileExchange';
 import { nativeKeepAwake } from './nativeKeepAwake';
@@ -20,6 +21,7 @@ import { systemClock } from './systemClock';
 export function createNativePlatform(): Platform {
   return {
     ...createMapboxPlatform(),
+    backButton: nativeBackButton,
     background: createBackgroundExecution(),
     clock: systemClock,
     datagrams: nativeDatagramSource,

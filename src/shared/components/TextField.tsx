@@ -31,8 +31,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, getGlow } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const stateColor =
+    errorMessage === undefined ? colors.accent : colors.warning;
   return (
     <View style={[styles.container, containerStyle]}>
       <AppText variant="label" tone="textSecondary" aria-hidden>
@@ -41,8 +43,10 @@ export function TextField({
       <View
         style={[
           styles.frame,
-          isFocused && styles.focused,
-          errorMessage !== undefined && { borderColor: colors.warning },
+          (isFocused || errorMessage !== undefined) && {
+            borderColor: stateColor,
+          },
+          isFocused && { boxShadow: getGlow(stateColor) },
         ]}
       >
         <BareTextInput
@@ -73,7 +77,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStyles(({ colors, typography, getGlow }) => ({
+const useStyles = createStyles(({ colors, typography }) => ({
   container: { gap: SPACING.xs },
   frame: {
     flexDirection: 'row',
@@ -86,7 +90,6 @@ const useStyles = createStyles(({ colors, typography, getGlow }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accent, boxShadow: getGlow(colors.accent) },
   prominent: {
     fontFamily: typography.title.fontFamily,
     fontSize: typography.title.fontSize,

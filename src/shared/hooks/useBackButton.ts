@@ -1,22 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+
+import { usePlatform } from './usePlatform';
 
 /** Handles Android's back button while the screen is focused. Null leaves it to the navigator. */
 export function useBackButton(onBack: (() => void) | null): void {
+  const { backButton } = usePlatform();
   useFocusEffect(
-    useCallback(() => {
-      if (!onBack) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onBack();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onBack]),
+    useCallback(
+      () => (onBack ? backButton.interceptPresses(onBack) : undefined),
+      [backButton, onBack],
+    ),
   );
 }

@@ -8,4 +8,6 @@ export const METERS_PER_NM = 1852;
 export const FEET_PER_NM = METERS_PER_NM / METERS_PER_FOOT;
 export const KT_PER_METER_PER_SECOND = 3600 / METERS_PER_NM;
 
+export const HPA_PER_INHG = 33.86389;
+
 export const RADIANS_PER_DEGREE = Math.PI / 180;

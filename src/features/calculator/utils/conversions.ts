@@ -1,5 +1,5 @@
-import { HPA_PER_INHG } from '../../../shared/utils/pressure';
 import {
+  HPA_PER_INHG,
   KT_PER_METER_PER_SECOND,
   METERS_PER_FOOT,
   METERS_PER_NM,

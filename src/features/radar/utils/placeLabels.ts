@@ -25,11 +25,14 @@ const MAX_NAMED_TARGET_COUNT = 10;
 const UNFRAMED_SYMBOL_SIZE = 22;
 const LABEL_GAP = 2;
 
+/** The one side that is clear of the ring of a target without a bearing. */
+const ABOVE = { x: 0, y: -1 };
+
 /** Sides of a symbol, in order of preference. */
 const SIDES: Point[] = [
   { x: 1, y: 0 },
   { x: -1, y: 0 },
-  { x: 0, y: -1 },
+  ABOVE,
   { x: 0, y: 1 },
   { x: 1, y: -1 },
   { x: -1, y: -1 },
@@ -112,8 +115,11 @@ export function placeLabels(
 
   for (const plotted of plottedTargets) {
     const { target, rotationDeg, vectorLength } = plotted;
-    const previousSide = previous.get(target.icaoHex)?.side;
-    const sides = previousSide ? [previousSide, ...SIDES] : SIDES;
+    const preferredSide =
+      target.kind === 'bearingless'
+        ? ABOVE
+        : previous.get(target.icaoHex)?.side;
+    const sides = preferredSide ? [preferredSide, ...SIDES] : SIDES;
     const vector = convertPolarToPoint(rotationDeg ?? 0, vectorLength);
     const candidates = listNameOptions(target, isCrowded)
       .flatMap(hasName => listCandidates(plotted, hasName, sides, layout))

@@ -85,8 +85,13 @@ const useStyles = createStyles(({ colors, typography, fontScale }) => ({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  label: { minWidth: 68 * fontScale, flexGrow: 1 },
-  stepper: { flexDirection: 'row', marginLeft: 'auto' },
+  // Beside the stepper the label takes the spare width; on a line of its own the stepper does.
+  label: { minWidth: 68 * fontScale, flexGrow: 100 },
+  stepper: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    justifyContent: 'space-between',
+  },
   button: { borderRadius: RADII.field, backgroundColor: colors.raised },
   value: {
     width: 56 * fontScale + 40,

@@ -31,8 +31,9 @@ export function SettingsScreen() {
   const { status, saveChanges } = useSaveSettings();
   const form = useForm({
     resolver: zodResolver(settingsFormSchema),
-    // Importing a backup changes the settings while this screen is open.
+    // Importing a backup changes the settings while this screen is open; typed values stay.
     values: useMemo(() => buildSettingsFormValues(settings), [settings]),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
     mode: 'onTouched',
   });
   const { isDirty, isSubmitting, errors } = form.formState;

@@ -1,6 +1,6 @@
 import { parseMetar } from 'metar-taf-parser';
 
-import { HPA_PER_INHG } from '../../../shared/utils/pressure';
+import { HPA_PER_INHG } from '../../../shared/utils/units';
 import type { Conditions } from './conditions';
 import { prepareReportBody, readConditions } from './parserAdapter';
 

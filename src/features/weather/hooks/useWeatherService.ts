@@ -1,5 +1,0 @@
-import { createRequiredContext } from '../../../shared/hooks/createRequiredContext';
-import type { WeatherService } from '../services/weatherService';
-
-export const [WeatherServiceContext, useWeatherService] =
-  createRequiredContext<WeatherService>('WeatherServiceContext');

@@ -1,0 +1,16 @@
+import { BackHandler } from 'react-native';
+
+import type { BackButton } from '../backButton';
+
+export const nativeBackButton: BackButton = {
+  interceptPresses(onPress) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onPress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  },
+};

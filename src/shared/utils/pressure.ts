@@ -1,1 +1,0 @@
-export const HPA_PER_INHG = 33.86389;

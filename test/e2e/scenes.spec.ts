@@ -1,0 +1,90 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { listSceneNames } from '../../dev/screenshots/listScenes';
+import { applyVariant, openScenePage } from '../../dev/screenshots/scenePage';
+import { TOUCH_SIZES } from '../../src/shared/theme/metrics';
+import { test } from './fixtures';
+import { E2E_BASE_URL } from './ports';
+
+/** 80% of full brightness. */
+const MAX_NIGHT_CHANNEL = 0xcc;
+
+const ACCESSIBILITY_RULES = [
+  'color-contrast',
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'label',
+];
+
+const CONTROL_SELECTOR =
+  'button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=slider], [role=link]';
+
+async function findBrightestChannel(page: Page) {
+  const { data } = PNG.sync.read(await page.screenshot());
+  return data.reduce(
+    (brightest, value, index) =>
+      index % 4 === 3 ? brightest : Math.max(brightest, value),
+    0,
+  );
+}
+
+async function listAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withRules(ACCESSIBILITY_RULES)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(-120)} ${node.failureSummary}`),
+  );
+}
+
+function listSmallControls(page: Page) {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              Math.min(offsetWidth, offsetHeight) < minSize,
+          )
+          .map(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              `${ariaLabel}: ${offsetWidth} x ${offsetHeight}`,
+          ),
+      TOUCH_SIZES.standard,
+    );
+}
+
+for (const sceneName of listSceneNames()) {
+  test(`${sceneName} meets the brightness, contrast, label and touch size limits`, async ({
+    page,
+  }) => {
+    await openScenePage(page, `${E2E_BASE_URL}/`);
+    await page.evaluate(name => window.scenePage.playScene(name), sceneName);
+
+    await applyVariant(page, {
+      device: 'phone',
+      palette: 'day',
+      fontScale: 1.25,
+    });
+    expect.soft(await listAccessibilityViolations(page)).toEqual([]);
+
+    await applyVariant(page, {
+      device: 'small',
+      palette: 'night',
+      fontScale: 1.5,
+    });
+    expect.soft(await listAccessibilityViolations(page)).toEqual([]);
+    expect.soft(await listSmallControls(page)).toEqual([]);
+    expect
+      .soft(await findBrightestChannel(page))
+      .toBeLessThanOrEqual(MAX_NIGHT_CHANNEL);
+  });
+}
