@@ -27,11 +27,16 @@ function joinNotes(earlier: Flight, later: Flight): string {
     .join('\n\n');
 }
 
+/** From the end of `earlier` to the takeoff of `later`. */
+export function computeGapMs(earlier: FlightSummary, later: Flight): number {
+  return later.takeoffAt - (earlier.takeoffAt + earlier.durationMs);
+}
+
 export function canJoinFlights(
   earlier: FlightSummary,
   later: FlightSummary,
 ): boolean {
-  const gapMs = later.takeoffAt - (earlier.takeoffAt + earlier.durationMs);
+  const gapMs = computeGapMs(earlier, later);
   const isOtherAircraft =
     earlier.tailNumber !== null &&
     later.tailNumber !== null &&
