@@ -1,19 +1,7 @@
 import { createElement, useImperativeHandle } from 'react';
 
-/** What the app did with the library, and what the native side answers. */
-export const mapbox = {
-  usedExports: new Set(),
-  calls: [],
-  cameraStops: [],
-  shapeRenderCounts: {},
-  packs: new Map(),
-  listeners: new Map(),
-  hasToken: false,
-  queryElevation: null,
-};
-
-export function resetMapbox() {
-  Object.assign(mapbox, {
+function createState() {
+  return {
     usedExports: new Set(),
     calls: [],
     cameraStops: [],
@@ -22,7 +10,14 @@ export function resetMapbox() {
     listeners: new Map(),
     hasToken: false,
     queryElevation: null,
-  });
+  };
+}
+
+/** What the app did with the library, and what the native side answers. */
+export const mapbox = createState();
+
+export function resetMapbox() {
+  Object.assign(mapbox, createState());
 }
 
 function requireToken() {

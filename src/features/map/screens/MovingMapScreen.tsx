@@ -11,6 +11,7 @@ import { OwnShipReadouts } from '../../hud/components/OwnShipReadouts';
 import { StatusRow } from '../../hud/components/StatusRow';
 import { AlertBanner } from '../../traffic/components/AlertBanner';
 import { TargetSheet } from '../../traffic/components/TargetSheet';
+import { StatusBarScrim } from '../components/StatusBarScrim';
 import { TrafficMap } from '../components/TrafficMap';
 
 const SIDE_BAR_WIDTH = 344;
@@ -46,12 +47,12 @@ export function MovingMapScreen() {
           onSelect={setSelectedIcaoHex}
         />
       )}
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      {!isLandscape && <StatusBarScrim />}
       <View
         style={[
           styles.touchThrough,
           isLandscape && styles.sideBar,
-          { marginLeft: insets.left },
+          { marginTop: insets.top, marginLeft: insets.left },
         ]}
       >
         <View style={styles.touchThrough} onLayout={onBarLayout}>
@@ -76,7 +77,6 @@ export function MovingMapScreen() {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  statusBarScrim: { backgroundColor: colors.backdrop },
   touchThrough: { pointerEvents: 'box-none' },
   sideBar: { width: SIDE_BAR_WIDTH, maxWidth: '55%' },
   readouts: {
