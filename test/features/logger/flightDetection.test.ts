@@ -439,3 +439,29 @@ describe('track points', () => {
     );
   });
 });
+
+test.each([
+  [999, 1998],
+  [200, 2000],
+  [100, 2000],
+])(
+  'fixes every %i ms give a point every %i ms',
+  async (fixIntervalMs, expectedIntervalMs) => {
+    const { sendFix, advanceClock, emittedPoints } = await startTestLogger();
+    while (emittedPoints.length < 5) {
+      sendFix({ gsKt: 60 });
+      await advanceClock(fixIntervalMs);
+    }
+    expect(emittedPoints[4].t - emittedPoints[0].t).toBe(
+      4 * expectedIntervalMs,
+    );
+  },
+);
+
+test('a speed that no aircraft can fly is unknown', async () => {
+  const { sendFix, sendFixes, readFlights } = await startTestLogger();
+  await sendFixes(6, { gsKt: 90 });
+  sendFix({ gsKt: 4094 });
+  await sendFixes(2);
+  expect(await readFlights()).toMatchObject([{ peakGsKt: 90 }]);
+});

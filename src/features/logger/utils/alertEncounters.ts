@@ -1,15 +1,13 @@
 import type { LatLon } from '../../../shared/types';
-import type { BannerLevel, Target } from '../../../store/trafficStore';
+import type { Target } from '../../../store/trafficStore';
 import type { FlightAlert } from '../../logbook/utils/flight';
+import { getThreatLevel, THREAT_RANKS } from '../../traffic/utils/alertLevel';
 
 /** An alert that returns within this time, as after a few lost reports, is the same encounter. */
 const ENCOUNTER_TIMEOUT_MS = 30_000;
 
-const LEVEL_RANKS: Record<BannerLevel, number> = {
-  converging: 0,
-  caution: 1,
-  warning: 2,
-};
+/** Far above a day in a busy circuit. It bounds a flight's rows in a flood of addresses. */
+export const MAX_ALERT_COUNT = 2000;
 
 /** Reduces the alerting targets of one flight to one `FlightAlert` per encounter. */
 export class AlertEncounters {
@@ -22,8 +20,8 @@ export class AlertEncounters {
 
   recordTargets(targets: Target[], ownShip: LatLon, t: number) {
     for (const target of targets) {
-      const level = getBannerLevel(target);
-      if (level && target.distanceNm !== null) {
+      const level = getThreatLevel(target);
+      if (level !== 'none' && target.distanceNm !== null) {
         this.recordAlert(target.icaoHex, {
           t,
           lat: ownShip.lat,
@@ -48,6 +46,9 @@ export class AlertEncounters {
     const latest = this.latestByAddress.get(icaoHex);
     const isOngoing =
       latest && current.t - latest.lastAlertAt <= ENCOUNTER_TIMEOUT_MS;
+    if (!isOngoing && this.alertCount >= MAX_ALERT_COUNT) {
+      return;
+    }
     const index = isOngoing ? latest.index : this.alertCount++;
     const alert = isOngoing ? mergeAlerts(latest.alert, current) : current;
     this.latestByAddress.set(icaoHex, { index, alert, lastAlertAt: current.t });
@@ -55,21 +56,11 @@ export class AlertEncounters {
   }
 }
 
-function getBannerLevel({
-  alertLevel,
-  converging,
-}: Target): BannerLevel | null {
-  if (alertLevel !== 'none') {
-    return alertLevel;
-  }
-  return converging ? 'converging' : null;
-}
-
 function mergeAlerts(first: FlightAlert, current: FlightAlert): FlightAlert {
   const { closestDistanceNm, closestRelAltFt } =
     current.closestDistanceNm < first.closestDistanceNm ? current : first;
   const { level } =
-    LEVEL_RANKS[current.level] > LEVEL_RANKS[first.level] ? current : first;
+    THREAT_RANKS[current.level] > THREAT_RANKS[first.level] ? current : first;
   // The callsign can arrive after the first position.
   const { label } = current;
   return { ...first, level, label, closestDistanceNm, closestRelAltFt };

@@ -59,7 +59,7 @@ export function computeStoredTime(
 }
 
 function acceptFix(machine: LoggerMachine, fix: LoggerFix): LoggerStep {
-  const { phase, lastPoint } = machine;
+  const { phase, lastFix, lastPoint } = machine;
   const isIdle =
     phase.name === 'ground' && !phase.landing && !phase.takeoffPoints.length;
   const epochOffsetMs = isIdle
@@ -71,7 +71,10 @@ function acceptFix(machine: LoggerMachine, fix: LoggerFix): LoggerStep {
     lastPoint,
   );
   const isRecorded =
-    !lastPoint || isWindowStart(phase, point) || isPointDue(lastPoint, point);
+    !lastFix ||
+    !lastPoint ||
+    isWindowStart(phase, point) ||
+    isPointDue(lastPoint, point, fix.monotonicMs - lastFix.monotonicMs);
   const step = advancePhase(phase, point, isRecorded);
   return {
     machine: {

@@ -39,7 +39,9 @@ export function buildPoint(
   t: number,
   previous: RecordedPoint | null,
 ): RecordedPoint {
-  const { lat, lon, altFt, gsKt, trackDeg } = fix;
+  const { lat, lon, altFt, trackDeg } = fix;
+  // One corrupt report would otherwise stay the flight's peak speed.
+  const gsKt = (fix.gsKt ?? 0) > MAX_PLAUSIBLE_SPEED_KT ? null : fix.gsKt;
   const legDistanceNm =
     previous && !isPositionJump(previous, fix, t - previous.t)
       ? computeDistanceNm(previous, fix)
@@ -47,12 +49,15 @@ export function buildPoint(
   return { t, lat, lon, altFt, gsKt, trackDeg, legDistanceNm };
 }
 
+/** `fixIntervalMs` is the time since the previous fix, recorded or not. */
 export function isPointDue(
   previous: RecordedPoint,
   point: RecordedPoint,
+  fixIntervalMs: number,
 ): boolean {
   return (
-    point.t - previous.t >= POINT_INTERVAL_MS ||
+    // The fix nearest to the interval's end, since one at 1 Hz can arrive after 1,999 ms.
+    point.t - previous.t + fixIntervalMs / 2 >= POINT_INTERVAL_MS ||
     // Reports that arrive in a burst share one time, and stored times must increase.
     (point.t > previous.t &&
       previous.trackDeg !== null &&
