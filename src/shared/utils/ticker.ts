@@ -1,7 +1,6 @@
-import { EventEmitter } from 'eventemitter3';
-
 import type { Clock } from '../../platform/clock';
 import type { Service, Unsubscribe } from '../types';
+import { IsolatedEmitter } from './isolation';
 
 export const TICK_INTERVAL_MS = 500;
 
@@ -20,7 +19,7 @@ export interface Ticker extends Service {
 }
 
 export function startTicker(clock: Clock): Ticker {
-  const events = new EventEmitter<{ tick: [nowMs: number] }>();
+  const events = new IsolatedEmitter<{ tick: [nowMs: number] }>();
   let lastTickMs = clock.getMonotonicMs();
 
   function runTick() {

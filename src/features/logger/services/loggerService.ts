@@ -1,8 +1,9 @@
-import { EventEmitter } from 'eventemitter3';
+import type { EventEmitter } from 'eventemitter3';
 
 import type { Clock } from '../../../platform/clock';
 import type { Database } from '../../../shared/database/database';
 import type { Service } from '../../../shared/types';
+import { IsolatedEmitter, runIsolated } from '../../../shared/utils/isolation';
 import type { Ticker } from '../../../shared/utils/ticker';
 import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import { useLogbookStore } from '../../../store/logbookStore';
@@ -47,7 +48,7 @@ export function startLoggerService({
   database,
   ownShip,
 }: LoggerDependencies): LoggerService {
-  const events = new EventEmitter<LoggerEvents>();
+  const events = new IsolatedEmitter<LoggerEvents>();
   const writer = new FlightWriter(database);
   const recorder = new FlightRecorder(writer, events);
   let machine = INITIAL_MACHINE;
@@ -144,7 +145,7 @@ export function startLoggerService({
   const subscriptions = [
     () => ownShip.events.off('fix', handleFix),
     ticker.onTick(handleTick),
-    useTrafficStore.subscribe(recordAlerts),
+    useTrafficStore.subscribe(() => runIsolated(recordAlerts)),
     useLogbookStore.subscribe(verifyLandedFlight),
   ];
   writer.startFlush();
