@@ -191,6 +191,21 @@ describe('converging', () => {
     });
   });
 
+  test.each([
+    ['voiceOn=false', { voiceOn: false }, true],
+    ['no installed voice', {}, false],
+  ])(
+    'gives one caution tone with %s',
+    async (_, settings, isVoiceInstalled) => {
+      const flight = await startFlight({ settings });
+      flight.platform.audio.isVoiceInstalled = isVoiceInstalled;
+      await flight.flySeconds(20, buildHeadOnTarget(60));
+      expect(flight.platform.audio.sounds).toEqual([
+        { t: 3000, kind: 'tone', level: 'caution' },
+      ]);
+    },
+  );
+
   test('is spoken without a tone', async () => {
     const flight = await startFlight();
     await flight.flySeconds(20, buildHeadOnTarget(60));

@@ -1,4 +1,8 @@
-import { getTraffic, startFlight } from '../../support/startFlight';
+import {
+  getTraffic,
+  startFlight,
+  WARNING_TARGET,
+} from '../../support/startFlight';
 
 let flight;
 beforeEach(async () => {
@@ -43,6 +47,19 @@ test('is lost after 5 s without own position, even with frames', async () => {
   expect(getTraffic().availability).toBe('available');
   await repeatEachSecond(1, flight.sendTargets);
   expect(getTraffic().availability).toBe('lost');
+  expect(flight.platform.audio.sounds).toMatchObject([{ t: 8000 }]);
+});
+
+test('speaks a loss that has waited more than 3 s behind a call-out', async () => {
+  let endCallOut;
+  jest
+    .spyOn(flight.platform.speech, 'speakText')
+    .mockReturnValueOnce(new Promise(resolve => (endCallOut = resolve)));
+  await flight.flySeconds(1, WARNING_TARGET);
+  await flight.advanceClock(8000);
+  endCallOut();
+  await flight.advanceClock(500);
+  expect(flight.listUtterances()).toEqual(['Traffic unavailable']);
 });
 
 test('speaks a loss of 90 s and the recovery once each', async () => {

@@ -57,13 +57,23 @@ describe('tones', () => {
     expect(flight.listToneTimes()).toEqual([0, 10_000, 20_000]);
   });
 
-  test('targets of one level share their repeats', async () => {
+  test('each target repeats on its own interval', async () => {
     await flight.flySeconds(4, CAUTION_TARGET);
     await flight.flySeconds(21, CAUTION_TARGET, {
       ...CAUTION_TARGET,
       address: 11,
     });
-    expect(flight.listToneTimes()).toEqual([0, 4000, 14_000, 24_000]);
+    expect(flight.listToneTimes()).toEqual([
+      0, 4000, 10_000, 14_000, 20_000, 24_000,
+    ]);
+  });
+
+  test('a repeat shares a tone that is still playing', async () => {
+    const secondTarget = { ...CAUTION_TARGET, address: 11 };
+    flight.sendReports(CAUTION_TARGET);
+    await flight.advanceClock(500);
+    await flight.flySeconds(12, CAUTION_TARGET, secondTarget);
+    expect(flight.listToneTimes()).toEqual([0, 500, 10_000]);
   });
 
   test.each([0, null])(

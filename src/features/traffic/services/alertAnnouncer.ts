@@ -1,11 +1,12 @@
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../platform/audio';
 import type { ServicePlatform } from '../../../platform/platform';
+import { runIsolated } from '../../../shared/utils/isolation';
 import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import { getSettings } from '../../../store/settingsStore';
 import { THREAT_RANKS } from '../utils/alertLevel';
 import { formatCallOut } from '../utils/callOut';
-import { AlertHistory, REPEAT_INTERVAL_MS } from './alertHistory';
+import { AlertHistory } from './alertHistory';
 import { SpeechQueue } from './speechQueue';
 import { compareTracks } from './targetTable';
 import type { TargetTrack } from './targetTrack';
@@ -13,7 +14,7 @@ import type { TargetTrack } from './targetTrack';
 const MUTE_DURATION_MS = 2 * MS_PER_MINUTE;
 const TONE_DURATION_MS = 600;
 /** Some receivers send each report in its own datagram; rises this close share a tone. */
-const TONE_MERGE_WINDOW_MS = 100;
+const RISE_MERGE_WINDOW_MS = 100;
 const NOTICE_PRIORITY = THREAT_RANKS.converging;
 const TEST_PRIORITY = THREAT_RANKS.none;
 const TEST_GEOMETRY = { bearingDeg: 60, distanceNm: 1, relAltFt: 400 };
@@ -54,7 +55,7 @@ export class AlertAnnouncer {
       this.getHistory(track).claimVibration(nowMs),
     );
     if (newWarnings.length > 0) {
-      this.platform.vibrator.vibrateWarning();
+      runIsolated(() => this.platform.vibrator.vibrateWarning());
     }
     this.speechQueue.speakNextUtterance();
   }
@@ -64,6 +65,7 @@ export class AlertAnnouncer {
       this.speechQueue.enqueueUtterance({
         key: 'availability',
         priority: NOTICE_PRIORITY,
+        isPersistent: true,
         buildText: () => i18n.t(`speech.${availability}`),
       });
     }
@@ -122,17 +124,12 @@ export class AlertAnnouncer {
     return getSettings().voiceOn && this.isAudible();
   }
 
-  /** The repeat interval is shared, so that several targets do not fill it with tones. */
   private isToneDue(track: TargetTrack, nowMs: number): boolean {
-    const { alertLevel } = track.target;
-    if (alertLevel === 'none') {
-      return false;
-    }
-    const isRepeatDue =
-      nowMs - this.lastToneMs[alertLevel] >= REPEAT_INTERVAL_MS;
+    const history = this.getHistory(track);
     return (
-      this.getHistory(track).isAboveSoundedLevel() ||
-      (isRepeatDue && !track.isMovingAway)
+      track.target.alertLevel !== 'none' &&
+      (history.isAboveSoundedLevel() ||
+        (history.isRepeatDue(nowMs) && !track.isMovingAway))
     );
   }
 
@@ -142,22 +139,50 @@ export class AlertAnnouncer {
       return;
     }
     const hasWarning = due.some(track => track.threatLevel === 'warning');
-    const tone = hasWarning ? 'warning' : 'caution';
-    if (nowMs - this.lastToneMs[tone] >= TONE_MERGE_WINDOW_MS) {
+    const hasRise = due.some(track =>
+      this.getHistory(track).isAboveSoundedLevel(),
+    );
+    // A repeat shares a tone that is still playing, which leaves gaps for speech.
+    this.playMergedTone(
+      hasWarning ? 'warning' : 'caution',
+      hasRise ? RISE_MERGE_WINDOW_MS : TONE_DURATION_MS,
+    );
+    due.forEach(track => this.getHistory(track).recordTone(nowMs));
+  }
+
+  /** Plays nothing if `tone` or a higher one has started within `mergeWindowMs`. */
+  private playMergedTone(tone: Tone, mergeWindowMs: number) {
+    const nowMs = this.platform.clock.getMonotonicMs();
+    if (nowMs - this.lastToneMs[tone] >= mergeWindowMs) {
       this.playTone(tone);
       this.lastToneMs[tone] = nowMs;
       this.lastToneMs.caution = nowMs;
     }
-    due.forEach(track => this.getHistory(track).recordTone(nowMs));
   }
 
   private playTone(tone: Tone) {
-    this.platform.tones.playTone(tone);
+    runIsolated(() => this.platform.tones.playTone(tone));
     this.speechQueue.holdQueue(TONE_DURATION_MS);
+  }
+
+  /** Converging has no tone of its own, so without a voice it would go unheard. */
+  private async playToneUnlessSpoken(convergingTracks: TargetTrack[]) {
+    const isSpoken =
+      getSettings().voiceOn && (await this.platform.speech.hasOfflineVoice());
+    if (!isSpoken && this.isAudible()) {
+      this.playMergedTone('caution', TONE_DURATION_MS);
+      convergingTracks.forEach(track =>
+        this.getHistory(track).recordCallOut('converging'),
+      );
+    }
   }
 
   private enqueueCallOuts(threats: TargetTrack[]) {
     const due = threats.filter(track => this.getHistory(track).claimCallOut());
+    const converging = due.filter(track => track.threatLevel === 'converging');
+    if (converging.length > 0) {
+      void this.playToneUnlessSpoken(converging);
+    }
     if (!getSettings().voiceOn) {
       return;
     }
@@ -174,7 +199,7 @@ export class AlertAnnouncer {
     if (track.threatLevel === 'none' || this.isAcknowledged(track)) {
       return null;
     }
-    this.getHistory(track).recordCallOut();
+    this.getHistory(track).recordCallOut(track.threatLevel);
     return formatCallOut(track.target, this.getOwnTrackDeg());
   }
 }

@@ -1,6 +1,6 @@
 import { THREAT_RANKS, type ThreatLevel } from '../utils/alertLevel';
 
-export const REPEAT_INTERVAL_MS = 10_000;
+const REPEAT_INTERVAL_MS = 10_000;
 
 /** What the pilot has been told about one target, and so what is due. */
 export class AlertHistory {
@@ -19,7 +19,7 @@ export class AlertHistory {
     const previousRank = THREAT_RANKS[this.level];
     const hasRisen = THREAT_RANKS[level] > previousRank;
     // After the repeat interval, a return to a level that has ended is a new entry.
-    if (nowMs - this.lastToneMs >= REPEAT_INTERVAL_MS) {
+    if (this.isRepeatDue(nowMs)) {
       this.soundedRank = Math.min(this.soundedRank, previousRank);
     }
     if (level !== this.level) {
@@ -38,6 +38,10 @@ export class AlertHistory {
 
   isAboveSoundedLevel(): boolean {
     return THREAT_RANKS[this.level] > this.soundedRank;
+  }
+
+  isRepeatDue(nowMs: number): boolean {
+    return nowMs - this.lastToneMs >= REPEAT_INTERVAL_MS;
   }
 
   recordTone(nowMs: number) {
@@ -62,7 +66,7 @@ export class AlertHistory {
     return isDue;
   }
 
-  recordCallOut() {
-    this.spokenLevels.add(this.level);
+  recordCallOut(level: ThreatLevel) {
+    this.spokenLevels.add(level);
   }
 }

@@ -8,7 +8,8 @@ export class AvailabilityMonitor {
   availability: TrafficAvailability = 'waiting';
 
   private lastFrameMs = -Infinity;
-  private lastPositionMs = -Infinity;
+  /** Null while there is an own position. */
+  private positionLostAtMs: number | null = -Infinity;
   private changedAtMs = 0;
 
   constructor(
@@ -20,10 +21,16 @@ export class AvailabilityMonitor {
   }
 
   updateAvailability(hasOwnPosition: boolean, nowMs: number) {
-    if (hasOwnPosition) {
-      this.lastPositionMs = nowMs;
-    }
-    const next = this.computeAvailability(hasOwnPosition, nowMs);
+    this.positionLostAtMs = hasOwnPosition
+      ? null
+      : this.positionLostAtMs ?? nowMs;
+    this.setAvailability(
+      this.computeAvailability(hasOwnPosition, nowMs),
+      nowMs,
+    );
+  }
+
+  setAvailability(next: TrafficAvailability, nowMs: number) {
     if (next !== this.availability) {
       this.availability = next;
       this.changedAtMs = nowMs;
@@ -36,7 +43,7 @@ export class AvailabilityMonitor {
     nowMs: number,
   ): TrafficAvailability {
     const hasTimedOut =
-      nowMs - Math.min(this.lastFrameMs, this.lastPositionMs) >=
+      nowMs - Math.min(this.lastFrameMs, this.positionLostAtMs ?? nowMs) >=
       LOSS_TIMEOUT_MS;
     const hasBothInputs = hasOwnPosition && !hasTimedOut;
     if (this.availability === 'waiting') {

@@ -54,9 +54,17 @@ export class ReportIntake {
       this.discards.countReport('noPosition', nowMs);
       return null;
     }
-    if (ownShip && isAtOwnPosition(observation, ownShip)) {
+    const track = this.table.findTrack(address);
+    // A formation partner or a near collision must not turn stale, and so silent.
+    if (
+      ownShip &&
+      !track?.isOtherAircraft &&
+      isAtOwnPosition(observation, ownShip)
+    ) {
       this.discards.countReport('ownPosition', nowMs);
-      this.table.retainTrack(address, nowMs);
+      if (track) {
+        track.lastReceivedMs = nowMs;
+      }
       return null;
     }
     return this.table.applyObservation(observation, situation);

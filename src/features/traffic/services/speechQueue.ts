@@ -10,6 +10,8 @@ export interface Utterance {
   key: string;
   /** The highest is spoken first. */
   priority: number;
+  /** Waits without a limit, because its text describes a state that holds until it is replaced. */
+  isPersistent?: boolean;
   /** Called as speech starts, so that the text is current. Null skips the utterance. */
   buildText(): string | null;
 }
@@ -52,8 +54,8 @@ export class SpeechQueue {
   /** Call after enqueueing, and on each tick: Android stops timers in the background. */
   speakNextUtterance() {
     const nowMs = this.clock.getMonotonicMs();
-    this.waiting.forEach(({ queuedAtMs }, key) => {
-      if (nowMs - queuedAtMs >= MAX_WAIT_MS) {
+    this.waiting.forEach(({ queuedAtMs, isPersistent }, key) => {
+      if (!isPersistent && nowMs - queuedAtMs >= MAX_WAIT_MS) {
         this.waiting.delete(key);
       }
     });

@@ -27,6 +27,14 @@ function isThreat(track: TargetTrack): boolean {
   return track.threatLevel !== 'none' || track.collisionCourseSinceMs !== null;
 }
 
+function isExpired(
+  track: TargetTrack,
+  { nowMs, settings }: Situation,
+): boolean {
+  const timeoutMs = REMOVAL_STALE_FACTOR * settings.staleSec * MS_PER_SECOND;
+  return nowMs - track.lastReceivedMs >= timeoutMs;
+}
+
 /** The tracked targets by address, at most `MAX_TARGET_COUNT` of them. */
 export class TargetTable {
   private readonly tracks = new Map<number, TargetTrack>();
@@ -37,10 +45,12 @@ export class TargetTable {
     situation: Situation,
   ): TargetTrack {
     const existing = this.tracks.get(observation.address);
-    if (existing) {
+    // After a suspension, a report can precede the tick that would remove its track.
+    if (existing && !isExpired(existing, situation)) {
       existing.applyObservation(observation, situation);
       return existing;
     }
+    this.removeTrack(observation.address);
     if (this.tracks.size >= MAX_TARGET_COUNT) {
       this.evictFarthestTracks();
     }
@@ -49,12 +59,8 @@ export class TargetTable {
     return track;
   }
 
-  /** Postpones the removal of a tracked target without updating it. */
-  retainTrack(address: number, nowMs: number) {
-    const track = this.tracks.get(address);
-    if (track) {
-      track.lastReceivedMs = nowMs;
-    }
+  findTrack(address: number): TargetTrack | undefined {
+    return this.tracks.get(address);
   }
 
   removeTrack(address: number) {
@@ -78,11 +84,7 @@ export class TargetTable {
 
   /** Removes expired tracks and returns the rest, evaluated, in the order of `compareTracks`. */
   evaluateAllTracks(situation: Situation): TargetTrack[] {
-    const { nowMs, settings } = situation;
-    const timeoutMs = REMOVAL_STALE_FACTOR * settings.staleSec * MS_PER_SECOND;
-    this.removeMatchingTracks(
-      track => nowMs - track.lastReceivedMs >= timeoutMs,
-    );
+    this.removeMatchingTracks(track => isExpired(track, situation));
     const tracks = Array.from(this.tracks.values());
     tracks.forEach(track => track.evaluateTarget(situation));
     return tracks.sort(compareTracks);

@@ -19,6 +19,8 @@ import { formatAddressLabel, formatIcaoHex } from '../utils/identity';
 import type { Observation } from '../utils/observation';
 import {
   computeDifference,
+  isAtOwnPosition,
+  isBeyondOwnTransponder,
   isBeyondShadowLimits,
   isShadowReport,
 } from '../utils/ownEcho';
@@ -57,6 +59,8 @@ export class TargetTrack {
   collisionCourseSinceMs: number | null = null;
   /** Unlike `Target.lastSeen`, this includes reports discarded for being at own position. */
   lastReceivedMs = 0;
+  /** A report has shown that this is not the own transponder, however close it comes. */
+  isOtherAircraft = false;
 
   private readonly icaoHex: string;
   private readonly addressLabel: string;
@@ -64,6 +68,8 @@ export class TargetTrack {
   private lastSeenMs = 0;
   /** Null until there is an own position to compare with. */
   private isShadow: boolean | null = null;
+  /** The last report preceded own position, and would otherwise have been discarded. */
+  private isOwnPositionReport = false;
   private alertLevel: Target['alertLevel'] = 'none';
   private reportedDistanceNm: number | null = null;
   private rangeSample: { distanceNm: number; timeMs: number } | null = null;
@@ -81,23 +87,23 @@ export class TargetTrack {
     this.callsign = observation.callsign ?? this.callsign;
     this.lastSeenMs = nowMs;
     this.lastReceivedMs = nowMs;
-    this.reportedDistanceNm =
-      ownShip && computeDistanceNm(ownShip, observation);
-    this.measureRangeRate(nowMs);
-    if (
-      this.isShadow &&
-      ownShip &&
-      isBeyondShadowLimits(observation, ownShip)
-    ) {
-      this.isShadow = false;
+    this.isOwnPositionReport = false;
+    this.reportedDistanceNm = null;
+    if (ownShip) {
+      const distanceNm = computeDistanceNm(ownShip, observation);
+      this.reportedDistanceNm = distanceNm;
+      this.measureRangeRate(distanceNm, nowMs);
+      this.isOtherAircraft ||= isBeyondOwnTransponder(distanceNm, ownShip);
+      this.isShadow &&= !isBeyondShadowLimits(observation, ownShip);
     }
     return this.evaluateTarget(situation);
   }
 
   evaluateTarget(situation: Situation): Target {
     const { nowMs, ownShip, settings } = situation;
-    if (ownShip) {
-      this.isShadow ??= isShadowReport(this.observation, ownShip);
+    if (ownShip && this.isShadow === null) {
+      this.isShadow = isShadowReport(this.observation, ownShip);
+      this.isOwnPositionReport = isAtOwnPosition(this.observation, ownShip);
     }
     const target = this.buildProjectedTarget(nowMs, settings.staleSec);
     if (ownShip) {
@@ -111,11 +117,8 @@ export class TargetTrack {
   }
 
   /** Stands in for the relative velocity where either aircraft reports none. */
-  private measureRangeRate(nowMs: number) {
-    const { rangeSample, reportedDistanceNm: distanceNm } = this;
-    if (distanceNm === null) {
-      return;
-    }
+  private measureRangeRate(distanceNm: number, nowMs: number) {
+    const { rangeSample } = this;
     if (rangeSample) {
       const intervalMs = nowMs - rangeSample.timeMs;
       if (intervalMs < MIN_RANGE_SAMPLE_INTERVAL_MS) {
@@ -192,6 +195,7 @@ export class TargetTrack {
     const { kind, distanceNm, relAltFt, closestApproach } = target;
     const isExempt =
       target.stale ||
+      this.isOwnPositionReport ||
       kind === 'shadow' ||
       (kind === 'ground' && !settings.alertOnGroundTraffic);
     if (isExempt || ownShip === null || distanceNm === null) {

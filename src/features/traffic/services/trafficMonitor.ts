@@ -72,23 +72,18 @@ export class TrafficMonitor {
     }
     const risenTracks = listThreats(Array.from(this.risenTracks));
     this.risenTracks.clear();
+    // The tone comes first, since a publication evaluates every target.
+    this.announcer.announceThreats(risenTracks, nowMs);
     if (this.limiter.claimPublication(nowMs)) {
       this.updateTraffic(nowMs);
-    } else {
-      this.announcer.announceThreats(risenTracks, nowMs);
     }
   }
 
   /** Evaluates every target at `nowMs`, sounds what is due and publishes the result. */
   updateTraffic(nowMs: number) {
-    const situation = this.getSituation(nowMs);
-    const tracks = this.table.evaluateAllTracks(situation);
+    const tracks = this.evaluateTracks(nowMs);
     tracks.forEach(track => this.announcer.recordLevel(track, nowMs));
     const threats = listThreats(tracks);
-    this.availabilityMonitor.updateAvailability(
-      situation.ownShip !== null,
-      nowMs,
-    );
     this.announcer.announceThreats(threats, nowMs);
 
     const targets = tracks.map(track => track.target);
@@ -98,7 +93,7 @@ export class TrafficMonitor {
         targets,
         displayedTargets: listDisplayedTargets(
           targets,
-          situation.settings.trafficFilter,
+          getSettings().trafficFilter,
         ),
         alert: this.buildAlert(threats),
         availability: this.availabilityMonitor.availability,
@@ -123,6 +118,23 @@ export class TrafficMonitor {
     this.intake.setOwnAircraft(settings);
     if (!settings.soundOn || !settings.voiceOn) {
       this.announcer.stopSpeech();
+    }
+  }
+
+  /** An exception counts as a loss of traffic, because a frozen display would look current. */
+  private evaluateTracks(nowMs: number): TargetTrack[] {
+    try {
+      const situation = this.getSituation(nowMs);
+      const tracks = this.table.evaluateAllTracks(situation);
+      this.availabilityMonitor.updateAvailability(
+        situation.ownShip !== null,
+        nowMs,
+      );
+      return tracks;
+    } catch (error) {
+      console.error(error);
+      this.availabilityMonitor.setAvailability('lost', nowMs);
+      return [];
     }
   }
 

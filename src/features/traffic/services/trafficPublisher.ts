@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { runIsolated } from '../../../shared/utils/isolation';
 import { MS_PER_SECOND } from '../../../shared/utils/units';
 import {
   useTrafficStore,
@@ -32,7 +33,10 @@ export function publishTraffic(
     publishedAt: previous.publishedAt,
   };
   if (!shallow(previous, state)) {
-    useTrafficStore.setState({ ...state, publishedAt: nowMs });
+    // Subscribers run inside this call, and so inside the handler of a datagram.
+    runIsolated(() =>
+      useTrafficStore.setState({ ...state, publishedAt: nowMs }),
+    );
   }
 }
 

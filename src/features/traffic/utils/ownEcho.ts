@@ -4,6 +4,8 @@ import type { OwnShip } from '../../../store/ownShipStore';
 import type { Observation } from './observation';
 
 const OWN_POSITION_LIMITS = { distanceNm: 0.05, altitudeFt: 100 };
+/** The own transponder's reports lag the receiver's position by less than this. */
+const MAX_TRANSPONDER_OFFSET_NM = 0.1;
 const SHADOW_ENTRY_LIMITS = {
   distanceNm: 0.3,
   altitudeFt: 200,
@@ -44,6 +46,16 @@ export function isAtOwnPosition(
   return (
     ownShip.source === 'receiver' &&
     isNearOwnShip(observation, ownShip, OWN_POSITION_LIMITS)
+  );
+}
+
+/** True if a report `distanceNm` from own-ship cannot come from the own transponder. */
+export function isBeyondOwnTransponder(
+  distanceNm: number,
+  ownShip: OwnShip,
+): boolean {
+  return (
+    ownShip.source === 'receiver' && distanceNm > MAX_TRANSPONDER_OFFSET_NM
   );
 }
 
