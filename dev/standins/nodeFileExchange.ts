@@ -5,6 +5,10 @@ import type {
   FileExchange,
   PickedFile,
 } from '../../src/platform/fileExchange';
+import {
+  decodeChunk,
+  encodeChunk,
+} from '../../src/platform/native/base64Chunks';
 
 interface FilePaths {
   /** What the picker returns. Without it, the user cancels. */
@@ -13,7 +17,7 @@ interface FilePaths {
   outputPath?: string;
 }
 
-/** Files on disk, for command-line tools. */
+/** Files on disk, for command-line tools. Chunks pass through base64, as on a phone. */
 export class NodeFileExchange implements FileExchange {
   constructor(private readonly paths: FilePaths) {}
 
@@ -26,9 +30,9 @@ export class NodeFileExchange implements FileExchange {
     return {
       sizeBytes: (await handle.stat()).size,
       async readChunk(offset, byteCount) {
-        const bytes = new Uint8Array(byteCount);
+        const bytes = Buffer.alloc(byteCount);
         const { bytesRead } = await handle.read(bytes, 0, byteCount, offset);
-        return bytes.subarray(0, bytesRead);
+        return decodeChunk(bytes.toString('base64', 0, bytesRead));
       },
       releaseFile: () => handle.close(),
     };
@@ -43,7 +47,7 @@ export class NodeFileExchange implements FileExchange {
     const partialPath = `${outputPath}.partial`;
     await writeFile(partialPath, '');
     return {
-      appendText: text => appendFile(partialPath, text),
+      appendText: text => appendFile(partialPath, encodeChunk(text), 'base64'),
       shareFile: () => rename(partialPath, outputPath),
       deleteFile: () => rm(partialPath, { force: true }),
     };

@@ -45,11 +45,12 @@ export const SCENES: Record<string, Scene> = {
   },
   'backup-progress': {
     async runSteps(context) {
-      await openPreview(context);
+      await selectBackup(context);
+      await openBackupSection(context);
       let readCount = 0;
       context.platform.files.onOperation = () =>
         ++readCount > 60 ? waitForever() : undefined;
-      await context.pressControl('Merge');
+      await context.pressControl('Import backup');
       await context.waitForText(/^[1-9]\d%$/);
     },
   },

@@ -1,6 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import {
   errorCodes,
   isErrorWithCode,
@@ -9,11 +6,11 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { decode as decodeBase64 } from 'base-64';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 
 import type { ExportFile, FileExchange, PickedFile } from '../fileExchange';
+import { decodeChunk, encodeChunk } from './base64Chunks';
 
 const PICKED_FILE_NAME = 'picked-file';
 
@@ -80,11 +77,8 @@ async function pickFile(): Promise<PickedFile | null> {
   const { size } = await RNFS.stat(path);
   return {
     sizeBytes: size,
-    // Reading as UTF-8 would fail where a chunk ends inside a character.
     readChunk: async (offset, byteCount) =>
-      latin1fromString(
-        decodeBase64(await RNFS.read(path, byteCount, offset, 'base64')),
-      ),
+      decodeChunk(await RNFS.read(path, byteCount, offset, 'base64')),
     releaseFile: () => deleteIfPresent(path),
   };
 }
@@ -93,9 +87,7 @@ async function createExportFile(fileName: string): Promise<ExportFile> {
   const path = await prepareUnusedPath(fileName);
   await RNFS.writeFile(path, '');
   return {
-    // The library's own UTF-8 encoder throws on an unpaired surrogate.
-    appendText: text =>
-      RNFS.appendFile(path, toBase64(utf8fromStringLoose(text)), 'base64'),
+    appendText: text => RNFS.appendFile(path, encodeChunk(text), 'base64'),
     async shareFile(mimeType) {
       await Share.open({
         url: `file://${path}`,

@@ -51,17 +51,19 @@ it('says what Replace deletes, and changes nothing when it is cancelled', async 
 });
 
 it('closes the progress dialog without an error after Cancel', async () => {
-  await pressControl('Import backup');
   let resumeRead;
-  files.onOperation = () => new Promise(resolve => (resumeRead = resolve));
-  await pressControl('Merge');
-  expect(screen.getByText('Importing backup')).toBeTruthy();
+  files.onOperation = operation =>
+    operation === 'read' && new Promise(resolve => (resumeRead = resolve));
+  await pressControl('Import backup');
+  expect(screen.getByText('Checking backup')).toBeTruthy();
 
   await pressControl('Cancel');
   resumeRead();
   await act(flushPromises);
 
-  expect(screen.queryByText(/Importing backup|Backup .*imported/)).toBeNull();
+  expect(
+    screen.queryByText(/Checking backup|in this backup|not imported/),
+  ).toBeNull();
   expect(await readFlightIds()).toEqual(['a', 'b']);
 });
 

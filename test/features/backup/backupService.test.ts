@@ -43,6 +43,13 @@ async function readNotesById() {
   return Object.fromEntries(flights.map(({ id, notes }) => [id, notes]));
 }
 
+async function hasStagingTable() {
+  const rows = await app.services.database.executeSql(
+    "SELECT name FROM sqlite_schema WHERE name = 'staged_backup'",
+  );
+  return rows.length > 0;
+}
+
 function startFlight() {
   useLoggerStore.setState({ activeFlight: { id: 'live', durationMs: 0 } });
 }
@@ -59,7 +66,7 @@ describe('pickBackup', () => {
     expect(await readState()).toEqual(stateBefore);
   });
 
-  it('refuses a fault in the last point and releases the file', async () => {
+  it('refuses a fault in the last point and deletes its temporary data', async () => {
     const flight = buildBackupFlight('new', { pointCount: 600 });
     flight.points[599].lon = 181;
 
@@ -67,6 +74,56 @@ describe('pickBackup', () => {
       /^Not a valid backup.*point 600 of flight 1/,
     );
     expect(app.platform.files.temporaryFiles.size).toBe(0);
+    expect(await hasStagingTable()).toBe(false);
+  });
+
+  it('changes nothing after a failure at any statement', async () => {
+    const { sql } = app.platform;
+    const stateBefore = await readState();
+    let failureCount = 0;
+    for (; ; failureCount++) {
+      let statementCount = 0;
+      sql.onStatement = () => {
+        if (statementCount++ === failureCount) {
+          throw new Error('database or disk is full');
+        }
+      };
+      const [{ status }] = await Promise.allSettled([
+        pickBackupFile(app, INCOMING_BACKUP),
+      ]);
+      sql.onStatement = null;
+      if (status === 'fulfilled') {
+        break;
+      }
+      expect(await hasStagingTable()).toBe(false);
+      expect(await readState()).toEqual(stateBefore);
+    }
+
+    expect(failureCount).toBeGreaterThan(5);
+  });
+
+  it.each([
+    ['discardBackup', () => app.services.backup.discardBackup()],
+    [
+      'importBackup',
+      backup => app.services.backup.importBackup(backup, 'merge'),
+    ],
+    [
+      'a restart',
+      async () => {
+        app = await startTestServices({
+          platform: app.platform,
+          settings: null,
+        });
+      },
+    ],
+  ])('stages the flights until %s', async (_, endPreview) => {
+    const backup = await pickBackupFile(app, INCOMING_BACKUP);
+    expect(await hasStagingTable()).toBe(true);
+
+    await endPreview(backup);
+
+    expect(await hasStagingTable()).toBe(false);
   });
 
   it('rejects during a flight', async () => {
@@ -120,6 +177,34 @@ describe('importBackup', () => {
     ]);
   });
 
+  it('keeps the order of points and alerts across pages', async () => {
+    const flight = buildBackupFlight('a', { pointCount: 1001 });
+    const alerts = Array.from({ length: 2001 }, (_, index) => ({
+      t: 2001 - index,
+      lat: 1,
+      lon: 2,
+      level: 'caution',
+      label: 'N1',
+      closestDistanceNm: 1,
+      closestRelAltFt: null,
+    }));
+
+    await importBackupFile(app, buildBackup([{ ...flight, alerts }]));
+
+    expect((await readState()).flights).toMatchObject([{ ...flight, alerts }]);
+  });
+
+  it('rejects a backup that a later pickBackup has superseded', async () => {
+    const stateBefore = await readState();
+    const backup = await pickBackupFile(app, INCOMING_BACKUP);
+    await pickBackupFile(app, STORED_BACKUP);
+
+    await expect(
+      app.services.backup.importBackup(backup, 'replace'),
+    ).rejects.toThrow('Staged row does not exist');
+    expect(await readState()).toEqual(stateBefore);
+  });
+
   it('notifies the logbook and releases the file', async () => {
     const stateBefore = useLogbookStore.getState();
 
@@ -151,7 +236,7 @@ describe.each(['merge', 'replace'])('an interrupted %s', mode => {
       const backup = await pickBackupFile(app, INCOMING_BACKUP);
       const controller = new AbortController();
       let stepCount = 0;
-      sql.onStatement = files.onOperation = () => {
+      sql.onStatement = () => {
         if (stepCount++ === stepIndex) {
           interrupt(controller);
         }
@@ -159,7 +244,7 @@ describe.each(['merge', 'replace'])('an interrupted %s', mode => {
       const [{ status }] = await Promise.allSettled([
         app.services.backup.importBackup(backup, mode, controller),
       ]);
-      sql.onStatement = files.onOperation = null;
+      sql.onStatement = null;
       useLoggerStore.setState({ activeFlight: null });
       expect(files.temporaryFiles.size).toBe(0);
       if (status === 'fulfilled') {
@@ -171,7 +256,7 @@ describe.each(['merge', 'replace'])('an interrupted %s', mode => {
 
   it.each([
     [
-      'a failed statement or read',
+      'a failed statement',
       () => {
         throw new Error('database or disk is full');
       },

@@ -59,6 +59,14 @@ describe('equivalent spellings', () => {
     expect(await readFlights(text)).toEqual(await readFlights(VALID_TEXT));
   });
 
+  it('dates a flight without takeoffAt and points by its landing', async () => {
+    const flight = buildBackupFlight('a', { takeoffAt: null, points: [] });
+
+    expect(
+      await readFlights(JSON.stringify(buildBackup([flight]))),
+    ).toMatchObject([{ takeoffAt: flight.landingAt }]);
+  });
+
   it('reads multi-byte characters that span chunk boundaries', async () => {
     const notes = '🛩'.repeat(100_000);
     const text = serializeMutated(file => (file.flights[0].notes = notes));
@@ -128,8 +136,13 @@ describe('refusal reasons', () => {
     ],
     ['"notes" in flight 2 is missing.', file => delete file.flights[1].notes],
     [
-      '"takeoffAt" in flight 1 is missing.',
-      file => Object.assign(file.flights[0], { takeoffAt: null, points: [] }),
+      '"takeoffAt" in flight 1 is null, and the flight has no point or landing time to date it.',
+      file =>
+        Object.assign(file.flights[0], {
+          takeoffAt: null,
+          landingAt: null,
+          points: [],
+        }),
     ],
     [
       '"state" in flight 1 must be "airborne" or "complete" or "interrupted", but is "landed".',

@@ -123,7 +123,7 @@ export function useBackupFlow() {
 
   function closeDialog() {
     if (step.name === 'preview') {
-      void service.discardBackup(step.backup);
+      void service.discardBackup();
     }
     setStep(IDLE);
   }

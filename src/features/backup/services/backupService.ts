@@ -10,6 +10,7 @@ import { useLoggerStore } from '../../../store/loggerStore';
 import type { SettingsService } from '../../../store/settingsService';
 import { getSettings } from '../../../store/settingsStore';
 import { listFlightIds } from '../../logbook/services/flightRepository';
+import type { LoggerService } from '../../logger/services/loggerService';
 import { FlightInProgressError } from '../utils/backupErrors';
 import {
   createCheckpoint,
@@ -17,12 +18,24 @@ import {
   type TaskOptions,
 } from '../utils/taskOptions';
 import { readBackup } from './readBackup';
-import { restoreBackup, type ImportMode } from './restoreBackup';
+import {
+  restoreBackup,
+  type ImportMode,
+  type StagedBackup,
+} from './restoreBackup';
+import {
+  dropStagingTable,
+  resetStagingTable,
+  stageFlight,
+  type StagedFlight,
+} from './stagingTable';
 import { writeBackup } from './writeBackup';
 
-/** A file that is valid to its last byte. Pass it to `importBackup` or `discardBackup`. */
-export interface CheckedBackup {
-  file: PickedFile;
+/**
+ * The content of a file that is valid to its last byte. It lasts until
+ * `importBackup`, `discardBackup` or the next `pickBackup`.
+ */
+export interface CheckedBackup extends StagedBackup {
   exportedAt: number;
   newFlightCount: number;
   presentFlightCount: number;
@@ -44,13 +57,15 @@ export interface BackupService extends Service {
     mode: ImportMode,
     options?: TaskOptions,
   ): Promise<number>;
-  discardBackup(backup: CheckedBackup): Promise<void>;
+  /** Deletes what `pickBackup` has staged. Never rejects. */
+  discardBackup(): Promise<void>;
 }
 
 interface Dependencies {
   platform: Pick<ServicePlatform, 'clock' | 'files'>;
   database: Database;
   settings: SettingsService;
+  logger: Pick<LoggerService, 'flushWrites'>;
 }
 
 /** An import holds the database queue, so a takeoff ends it and lets the logger write. */
@@ -67,33 +82,42 @@ function createImportCheckpoint(options: TaskOptions): Checkpoint {
   };
 }
 
-/** Never rejects: a copy that stays is deleted at the next launch. */
-async function releaseFile(file: PickedFile): Promise<void> {
-  await Promise.allSettled([file.releaseFile()]);
-}
-
 export function startBackupService({
   platform: { clock, files },
   database,
   settings,
+  logger,
 }: Dependencies): BackupService {
-  // A cache that cannot be cleared prevents nothing; the next launch tries again.
+  // What cannot be deleted prevents nothing; the next launch tries again.
   const ready = Promise.allSettled([
     files.clearTemporaryFiles(),
+    dropStagingTable(database),
     settings.loaded,
   ]);
 
-  async function checkFile(file: PickedFile, checkpoint: Checkpoint) {
-    const fileIds: string[] = [];
-    const { exportedAt } = await readBackup(file, checkpoint, ({ id }) => {
-      fileIds.push(id);
+  async function discardBackup() {
+    await Promise.allSettled([dropStagingTable(database)]);
+  }
+
+  async function checkFile(
+    file: PickedFile,
+    checkpoint: Checkpoint,
+  ): Promise<CheckedBackup> {
+    await resetStagingTable(database);
+    const flights: StagedFlight[] = [];
+    const header = await readBackup(file, checkpoint, async flight => {
+      flights.push(await stageFlight(database, flight));
     });
+    await logger.flushWrites();
     const storedIds = new Set(await listFlightIds(database));
-    const presentFlightCount = fileIds.filter(id => storedIds.has(id)).length;
+    const presentFlightCount = flights.filter(({ id }) =>
+      storedIds.has(id),
+    ).length;
     return {
-      file,
-      exportedAt,
-      newFlightCount: fileIds.length - presentFlightCount,
+      flights,
+      settings: header.settings,
+      exportedAt: header.exportedAt,
+      newFlightCount: flights.length - presentFlightCount,
       presentFlightCount,
       localOnlyFlightCount: storedIds.size - presentFlightCount,
     };
@@ -102,6 +126,7 @@ export function startBackupService({
   return {
     async exportBackup(options = {}) {
       await ready;
+      await logger.flushWrites();
       const now = new Date(clock.getEpochMs());
       const header = { exportedAt: now.toISOString(), settings: getSettings() };
       const fileName = `tallyho-backup-${format(now, 'yyyy-MM-dd-HHmm')}.json`;
@@ -121,25 +146,28 @@ export function startBackupService({
       try {
         return await checkFile(file, createImportCheckpoint(options));
       } catch (error) {
-        await releaseFile(file);
+        await discardBackup();
         throw error;
+      } finally {
+        await Promise.allSettled([file.releaseFile()]);
       }
     },
-    async importBackup({ file }, mode, options = {}) {
+    async importBackup(backup, mode, options = {}) {
       try {
+        await logger.flushWrites();
         const flightCount = await restoreBackup(
           { database, settings },
-          file,
+          backup,
           mode,
           createImportCheckpoint(options),
         );
         notifyLogbookChanged();
         return flightCount;
       } finally {
-        await releaseFile(file);
+        await discardBackup();
       }
     },
-    discardBackup: ({ file }) => releaseFile(file),
+    discardBackup,
     stopService() {},
   };
 }

@@ -1,4 +1,3 @@
-import type { PickedFile } from '../../../platform/fileExchange';
 import type { Database, SqlExecutor } from '../../../shared/database/database';
 import type { Settings } from '../../../store/settingsSchema';
 import type { SettingsService } from '../../../store/settingsService';
@@ -10,9 +9,14 @@ import {
 } from '../../logbook/services/flightRepository';
 import type { BackupSettings } from '../utils/backupSchema';
 import type { Checkpoint } from '../utils/taskOptions';
-import { readBackup } from './readBackup';
+import { popStagedFlight, type StagedFlight } from './stagingTable';
 
 export type ImportMode = 'merge' | 'replace';
+
+export interface StagedBackup {
+  flights: StagedFlight[];
+  settings: BackupSettings;
+}
 
 /** A file without an aircraft or an accepted disclaimer must not restart onboarding. */
 function selectRestoredSettings(
@@ -27,39 +31,30 @@ function selectRestoredSettings(
 
 async function insertNewFlights(
   transaction: SqlExecutor,
-  file: PickedFile,
+  flights: StagedFlight[],
   checkpoint: Checkpoint,
-) {
+): Promise<number> {
   const storedIds = new Set(await listFlightIds(transaction));
-  let insertedCount = 0;
-  let fraction = 0;
-  // A long flight takes many statements, and can be cancelled between any two.
-  const executor: SqlExecutor = {
-    executeSql(sql, parameters) {
-      checkpoint(fraction);
-      return transaction.executeSql(sql, parameters);
-    },
-  };
-  const header = await readBackup(
-    file,
-    readFraction => {
-      fraction = readFraction;
-      checkpoint(fraction);
-    },
-    async flight => {
-      if (!storedIds.has(flight.id)) {
-        await insertFlight(executor, flight);
-        insertedCount++;
-      }
-    },
-  );
-  return { header, insertedCount };
+  const newFlights = flights.filter(({ id }) => !storedIds.has(id));
+  for (const [index, stagedFlight] of newFlights.entries()) {
+    // A long flight takes many statements, and can be cancelled between any two.
+    const executor: SqlExecutor = {
+      executeSql(sql, parameters) {
+        checkpoint(index / newFlights.length);
+        return transaction.executeSql(sql, parameters);
+      },
+    };
+    const flight = await popStagedFlight(executor, stagedFlight);
+    await insertFlight(executor, flight);
+  }
+  checkpoint(1);
+  return newFlights.length;
 }
 
 /** Resolves with the number of inserted flights. If it rejects, nothing has changed. */
 export async function restoreBackup(
   { database, settings }: { database: Database; settings: SettingsService },
-  file: PickedFile,
+  backup: StagedBackup,
   mode: ImportMode,
   checkpoint: Checkpoint,
 ): Promise<number> {
@@ -69,16 +64,16 @@ export async function restoreBackup(
       if (mode === 'replace') {
         await deleteAllFlights(transaction);
       }
-      const { header, insertedCount } = await insertNewFlights(
+      const insertedCount = await insertNewFlights(
         transaction,
-        file,
+        backup.flights,
         checkpoint,
       );
       // Settings are outside SQLite. Saved last, only the commit can fail after them.
       if (mode === 'replace') {
         const current = getSettings();
         await settings.saveSettings(
-          selectRestoredSettings(header.settings, current),
+          selectRestoredSettings(backup.settings, current),
         );
         replacedSettings = current;
       }

@@ -73,9 +73,10 @@ export function createFlightAssembler(flightIndex: number) {
         );
       }
     }
-    const takeoffAt: number | undefined = fields.takeoffAt ?? points[0]?.t;
-    if (takeoffAt === undefined) {
-      const problem = i18n.t('backup.invalid.missing');
+    const takeoffAt: number | null =
+      fields.takeoffAt ?? points[0]?.t ?? fields.landingAt;
+    if (takeoffAt === null) {
+      const problem = i18n.t('backup.invalid.undated');
       throw createFieldError({ flightIndex }, 'takeoffAt', problem);
     }
     const flight = { ...fields, takeoffAt, points, alerts };
