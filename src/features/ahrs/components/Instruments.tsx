@@ -78,9 +78,7 @@ export function Instruments({ cache }: { cache: ElevationCache }) {
           )}
           <AttitudeReadouts
             attitude={attitude}
-            variant={
-              isLandscape || height >= TALL_WINDOW_HEIGHT ? 'value' : 'title'
-            }
+            variant={height >= TALL_WINDOW_HEIGHT ? 'value' : 'title'}
           />
           <TerrainCard
             terrain={terrain}
