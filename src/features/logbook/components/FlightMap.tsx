@@ -26,8 +26,8 @@ import {
   computePathBounds,
 } from '../utils/debriefSources';
 
-/** Between the path and the map's edges. The bottom one also clears the attribution. */
-const PATH_MARGINS = { top: 20, side: 32, bottom: 36 };
+/** Between the path and the map's edges. The bottom one also clears the attribution and the map's notice. */
+const PATH_MARGINS = { top: 16, side: 32, bottom: 52 };
 
 interface FlightMapProps {
   playback: Playback;

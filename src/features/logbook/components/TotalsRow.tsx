@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: SPACING.sm,
+    gap: SPACING.sm,
   },
-  half: { width: '50%' },
+  half: { width: '48%' },
 });

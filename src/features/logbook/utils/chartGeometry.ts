@@ -7,8 +7,8 @@ import type { ProfileField } from './reduceTrack';
 
 /** Room for the value labels, in dp. */
 export const AXIS_WIDTH = 38;
-/** Keeps the cursor's dot and the last marks inside the chart. */
-const RIGHT_MARGIN = 8;
+/** Keeps the last time label and the last marks inside the card. */
+const RIGHT_MARGIN = 12;
 const TIME_LABEL_SPACING = 56;
 
 /** Sizes are in dp. The margins hold half a label, or the event marks. */

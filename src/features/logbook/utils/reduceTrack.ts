@@ -5,10 +5,12 @@ import { computeTurnDeg } from '../../../shared/utils/angles';
 import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
 import type { TrackSample } from './flight';
 
-export const MAX_LINE_POINT_COUNT = 1000;
+const MAX_LINE_POINT_COUNT = 1000;
 
 /** Each bucket keeps up to three points, and the line's two ends are added. */
 const BUCKET_COUNT = Math.floor((MAX_LINE_POINT_COUNT - 2) / 3);
+/** A longer path is thinned evenly first, since simplification blocks the thread that raises alerts. */
+const MAX_SIMPLIFIED_POINT_COUNT = 4000;
 /** About 5 m, the noise of a GPS position. */
 const INITIAL_TOLERANCE_DEG = 0.00005;
 
@@ -71,11 +73,15 @@ export function reducePath(positions: LatLon[]): LatLon[] {
   }
   const [origin] = positions;
   const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
-  let vertices = positions.map(position => ({
-    x: computeTurnDeg(origin.lon, position.lon) * lonScale,
-    y: position.lat,
-    position,
-  }));
+  const stride = Math.ceil(positions.length / MAX_SIMPLIFIED_POINT_COUNT);
+  const lastIndex = positions.length - 1;
+  let vertices = positions
+    .filter((_, index) => index % stride === 0 || index === lastIndex)
+    .map(position => ({
+      x: computeTurnDeg(origin.lon, position.lon) * lonScale,
+      y: position.lat,
+      position,
+    }));
   for (
     let toleranceDeg = INITIAL_TOLERANCE_DEG;
     vertices.length > MAX_LINE_POINT_COUNT;
