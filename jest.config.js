@@ -22,6 +22,8 @@ const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   transform: {
+    '^(?!.*node_modules).*/src/(app|features|i18n|platform|shared|store)/.+\\.tsx?$':
+      '<rootDir>/test/support/inlineRequiresTransformer.js',
     '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest',
     '^.+\\.(png|ttf)$':
       '@react-native/jest-preset/jest/assetFileTransformer.js',

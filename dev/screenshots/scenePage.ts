@@ -18,4 +18,5 @@ export async function applyVariant(page: Page, { device, ...appearance }: Varian
   await page.evaluate(value => window.scenePage.setAppearance(value), appearance);
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForFunction(() => !document.querySelector('[data-map-loading]'));
 }

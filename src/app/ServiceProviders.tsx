@@ -4,7 +4,6 @@ import { AttitudeServiceContext } from '../features/ahrs/hooks/useAttitudeServic
 import { BackgroundServiceContext } from '../features/background/hooks/useBackgroundService';
 import { BackupServiceContext } from '../features/backup/hooks/useBackupService';
 import { LogbookServiceContext } from '../features/logbook/hooks/useLogbookService';
-import { TrailServiceContext } from '../features/map/hooks/useTrailService';
 import { RegionServiceContext } from '../features/offline/hooks/useRegionService';
 import { OwnShipServiceContext } from '../features/ownship/hooks/useOwnShipService';
 import { ReceiverServiceContext } from '../features/receiver/hooks/useReceiverService';
@@ -33,17 +32,15 @@ export function ServiceProviders({
           <BackgroundServiceContext value={services.background}>
             <BackupServiceContext value={services.backup}>
               <LogbookServiceContext value={services.logbook}>
-                <TrailServiceContext value={services.trail}>
-                  <RegionServiceContext value={services.regions}>
-                    <OwnShipServiceContext value={services.ownShip}>
-                      <ReceiverServiceContext value={services.receiver}>
-                        <TrafficServiceContext value={services.traffic}>
-                          {children}
-                        </TrafficServiceContext>
-                      </ReceiverServiceContext>
-                    </OwnShipServiceContext>
-                  </RegionServiceContext>
-                </TrailServiceContext>
+                <RegionServiceContext value={services.regions}>
+                  <OwnShipServiceContext value={services.ownShip}>
+                    <ReceiverServiceContext value={services.receiver}>
+                      <TrafficServiceContext value={services.traffic}>
+                        {children}
+                      </TrafficServiceContext>
+                    </ReceiverServiceContext>
+                  </OwnShipServiceContext>
+                </RegionServiceContext>
               </LogbookServiceContext>
             </BackupServiceContext>
           </BackgroundServiceContext>

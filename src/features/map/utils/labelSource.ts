@@ -5,19 +5,15 @@ import {
   buildFeatureCollection,
   buildPointFeature,
 } from '../../../shared/utils/geoJson';
-import type { Target } from '../../../store/trafficStore';
 import type {
   LabelPlacement,
   LabelPlacements,
 } from '../../radar/utils/placeLabels';
+import { getTargetTone } from '../../traffic/utils/targetAppearance';
 import {
-  getSymbolKind,
-  getTargetTone,
-} from '../../traffic/utils/targetAppearance';
-import {
-  describeEmergency,
   formatAltitudeTag,
   formatTargetName,
+  getNameTone,
   getVerticalTrend,
 } from '../../traffic/utils/targetText';
 import type { MappedTarget } from './plotTargets';
@@ -45,13 +41,6 @@ export function buildLabelLayers({ body, label }: Typography): MapLayer[] {
     buildLineLayer('name', label.fontSize),
     buildLineLayer('altitude', body.fontSize),
   ];
-}
-
-function getNameTone(target: Target) {
-  if (describeEmergency(target)) {
-    return 'warning';
-  }
-  return getSymbolKind(target) === 'inactive' ? 'stale' : 'text';
 }
 
 function buildLabelFeature(

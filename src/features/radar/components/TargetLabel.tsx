@@ -10,11 +10,10 @@ import {
   AltitudeTag,
   TREND_ARROW_WIDTH,
 } from '../../traffic/components/AltitudeTag';
-import { getSymbolKind } from '../../traffic/utils/targetAppearance';
 import {
-  describeEmergency,
   formatAltitudeTag,
   formatTargetName,
+  getNameTone,
   getVerticalTrend,
 } from '../../traffic/utils/targetText';
 import type { LabelPlacement } from '../utils/placeLabels';
@@ -49,13 +48,6 @@ export function measureLabel(
     ),
     height: getLineHeight(body) + getLineHeight(label),
   };
-}
-
-function getNameTone(target: Target) {
-  if (describeEmergency(target)) {
-    return 'warning';
-  }
-  return getSymbolKind(target) === 'inactive' ? 'stale' : 'text';
 }
 
 interface TargetLabelProps {

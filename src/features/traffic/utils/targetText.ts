@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n';
 import type { ENGLISH } from '../../../i18n/en';
+import type { ColorName } from '../../../shared/theme/colors';
 import { computeClockPosition } from '../../../shared/utils/angles';
 import {
   formatAltitudeHundreds,
@@ -9,6 +10,7 @@ import {
 import { roundToStep } from '../../../shared/utils/math';
 import type { Target } from '../../../store/trafficStore';
 import { getThreatLevel } from './alertLevel';
+import { getSymbolKind } from './targetAppearance';
 
 const TREND_THRESHOLD_FPM = 500;
 const COMPASS_POINTS = ['0', '1', '2', '3', '4', '5', '6', '7'] as const;
@@ -94,6 +96,13 @@ export function formatTargetName(target: Target): string {
   return describeEmergency(target)
     ? `${target.label} ${i18n.t('traffic.emergencyTag')}`
     : target.label;
+}
+
+export function getNameTone(target: Target): ColorName {
+  if (describeEmergency(target)) {
+    return 'warning';
+  }
+  return getSymbolKind(target) === 'inactive' ? 'stale' : 'text';
 }
 
 /** The alert level, or why the target is drawn differently; null for ordinary traffic. */

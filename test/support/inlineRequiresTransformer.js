@@ -1,0 +1,27 @@
+/**
+ * Transforms src/ as Metro does: Babel first, then inline requires. A module is
+ * then evaluated at its first use, in tests as on a phone.
+ */
+const { transformSync } = require('@babel/core');
+const { createTransformer } = require('babel-jest');
+const { inlineRequiresPlugin } = require('metro-transform-plugins');
+
+const babelTransformer = createTransformer();
+
+module.exports = {
+  getCacheKey: babelTransformer.getCacheKey,
+  process(sourceText, sourcePath, options) {
+    const { code, map } = babelTransformer.process(
+      sourceText,
+      sourcePath,
+      options,
+    );
+    return transformSync(code, {
+      babelrc: false,
+      configFile: false,
+      inputSourceMap: map,
+      sourceMaps: true,
+      plugins: [inlineRequiresPlugin],
+    });
+  },
+};
