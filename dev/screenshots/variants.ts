@@ -25,6 +25,7 @@ export const QUICK_VARIANTS: Variant[] = [
   { device: 'phone', palette: 'day', fontScale: 1.25 },
   { device: 'small', palette: 'night', fontScale: 1.5 },
   { device: 'landscape', palette: 'day', fontScale: 1.5 },
+  { device: 'tablet', palette: 'night', fontScale: 1.25 },
 ];
 
 export function formatVariant({ device, palette, fontScale }: Variant): string {

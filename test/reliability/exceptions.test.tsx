@@ -34,6 +34,14 @@ test.each([
     ({ services }) => services.logger.events.on('point', throwFault),
   ],
   [
+    'a listener of the receiver',
+    ({ services }) => services.receiver.events.on('ownShipReport', throwFault),
+  ],
+  [
+    'a listener of own-ship',
+    ({ services }) => services.ownShip.events.on('fix', throwFault),
+  ],
+  [
     'the logging of alerts',
     () => injectFault(AlertEncounters.prototype, 'recordTargets'),
   ],

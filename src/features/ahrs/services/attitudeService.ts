@@ -1,6 +1,7 @@
-import { EventEmitter } from 'eventemitter3';
+import type { EventEmitter } from 'eventemitter3';
 
 import type { Service } from '../../../shared/types';
+import { IsolatedEmitter } from '../../../shared/utils/isolation';
 import type { Ticker } from '../../../shared/utils/ticker';
 import { type Attitude, useAttitudeStore } from '../../../store/attitudeStore';
 import { publishChanges } from '../../../store/publishChanges';
@@ -29,7 +30,7 @@ export function startAttitudeService({
   ticker: Ticker;
   receiver: ReceiverService;
 }): AttitudeService {
-  const events = new EventEmitter<AttitudeEvents>();
+  const events = new IsolatedEmitter<AttitudeEvents>();
   const { addMessage, getAttitude } = createAttitudeMerger();
 
   function handleMessage(message: AttitudeMessage, nowMs: number) {

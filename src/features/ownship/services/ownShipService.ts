@@ -1,8 +1,9 @@
-import { EventEmitter } from 'eventemitter3';
+import type { EventEmitter } from 'eventemitter3';
 
 import type { LocationPermission } from '../../../platform/permissions';
 import type { ServicePlatform } from '../../../platform/platform';
 import type { Service } from '../../../shared/types';
+import { IsolatedEmitter } from '../../../shared/utils/isolation';
 import type { Ticker } from '../../../shared/utils/ticker';
 import { type OwnShip, useOwnShipStore } from '../../../store/ownShipStore';
 import { publishChanges } from '../../../store/publishChanges';
@@ -37,7 +38,7 @@ export function startOwnShipService({
   receiver: ReceiverService;
 }): OwnShipService {
   const { clock } = platform;
-  const events = new EventEmitter<OwnShipEvents>();
+  const events = new IsolatedEmitter<OwnShipEvents>();
   const tracker = createOwnShipTracker(receiver.getProfile);
 
   function handleReport(report: AircraftReport, nowMs: number) {

@@ -1,7 +1,8 @@
-import { EventEmitter } from 'eventemitter3';
+import type { EventEmitter } from 'eventemitter3';
 
 import type { ServicePlatform } from '../../../platform/platform';
 import type { Service } from '../../../shared/types';
+import { IsolatedEmitter } from '../../../shared/utils/isolation';
 import type { Ticker } from '../../../shared/utils/ticker';
 import { publishChanges } from '../../../store/publishChanges';
 import {
@@ -59,7 +60,7 @@ export function startReceiverService({
   ticker: Ticker;
 }): ReceiverService {
   const { clock, lifecycle, network } = platform;
-  const events = new EventEmitter<ReceiverEvents>();
+  const events = new IsolatedEmitter<ReceiverEvents>();
   const counts = createFrameCounts();
   const activityMeter = createActivityMeter(counts, clock.getMonotonicMs());
   const link: LinkState = {
