@@ -101,7 +101,7 @@ export function buildRingSources(
 }
 
 export function buildOwnShipSource(
-  ownShip: OwnShip | null,
+  ownShip: Pick<OwnShip, 'lat' | 'lon' | 'trackDeg'> | null,
   { palette }: Theme,
 ): MapSource {
   const properties = {
