@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { animateLinearly } from '../../../shared/hooks/animateLinearly';
 import { computeTurnDeg } from '../../../shared/utils/angles';
 import { useAttitudeStore, type Attitude } from '../../../store/attitudeStore';
-import { animateLinearly } from './animateLinearly';
 import { useAttitudeService } from './useAttitudeService';
 
 /** The interval of the slower attitude format, 5 Hz, so that motion never pauses between messages. */

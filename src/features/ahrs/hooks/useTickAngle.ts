@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { animateLinearly } from '../../../shared/hooks/animateLinearly';
 import { computeTurnDeg } from '../../../shared/utils/angles';
 import { TICK_INTERVAL_MS } from '../../../shared/utils/ticker';
-import { animateLinearly } from './animateLinearly';
 
 /**
  * Smooths an angle that changes once a tick. `targetDeg` is `angleDeg` without

@@ -5,7 +5,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-/** An instrument moves whatever the system's reduce-motion setting is. */
+/** Ignores the reduce-motion setting: the motion of an instrument is its data. */
 export function animateLinearly(
   value: SharedValue<number>,
   target: number,
