@@ -92,6 +92,18 @@ module.exports = {
       },
     },
     {
+      files: ['src/**/*.web.*'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'Program',
+            message: 'src/ has no file for the browser preview.',
+          },
+        ],
+      },
+    },
+    {
       files: ['src/**'],
       excludedFiles: ['src/platform/native/**'],
       rules: {

@@ -25,26 +25,18 @@ export function startServices(platform: ServicePlatform) {
   const ticker = startTicker(platform.clock);
   const database = createDatabase(platform.sql);
   const settings = startSettingsService(platform.storage);
-  const core = { platform, ticker, database, settings };
 
-  const receiver = startReceiverService(core);
-  const link = { ...core, receiver };
-  const attitude = startAttitudeService(link);
-  const weather = startWeatherService(link);
-  const ownShip = startOwnShipService(link);
-
-  const position = { ...link, ownShip };
-  const traffic = startTrafficService(position);
-  const logbook = startLogbookService(core);
-
-  const flights = { ...position, logbook };
-  const logger = startLoggerService(flights);
-
-  const logging = { ...flights, logger };
-  const trail = startTrailService(logging);
-  const backup = startBackupService(logging);
-  const background = startBackgroundService(logging);
-  const regions = startRegionService(core);
+  const receiver = startReceiverService({ platform, ticker });
+  const attitude = startAttitudeService({ ticker, receiver });
+  const weather = startWeatherService({ platform, ticker, database, receiver });
+  const ownShip = startOwnShipService({ platform, ticker, receiver });
+  const traffic = startTrafficService({ platform, ticker, receiver, ownShip });
+  const logbook = startLogbookService({ database });
+  const logger = startLoggerService({ platform, ticker, database, ownShip });
+  const trail = startTrailService({ ticker, logger });
+  const backup = startBackupService({ platform, database, settings, logger });
+  const background = startBackgroundService({ platform, ticker });
+  const regions = startRegionService({ platform, ticker, database });
 
   const services = {
     ticker,
