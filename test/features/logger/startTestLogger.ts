@@ -59,3 +59,20 @@ export async function startTestLogger({
     convertToSec: epochMs => (epochMs - startEpochMs) / 1000,
   };
 }
+
+/** Segments are `[durationSec, gsKt, mslAltFt]`; an undefined `gsKt` is silence. */
+export async function logSegments(...segments) {
+  const logger = await startTestLogger();
+  for (const [durationSec, gsKt, mslAltFt = 100] of segments) {
+    await (gsKt === undefined
+      ? logger.advanceClock(durationSec * 1000)
+      : logger.sendFixes(durationSec, { gsKt, mslAltFt }));
+  }
+  const flights = await logger.readFlights();
+  const outline = flights.map(({ state, takeoffAt, points }) => [
+    state,
+    logger.convertToSec(takeoffAt),
+    logger.convertToSec(points.at(-1).t),
+  ]);
+  return { ...logger, flights, outline };
+}
