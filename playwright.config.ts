@@ -1,14 +1,24 @@
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/preview/findChromium';
-import { E2E_BASE_URL, E2E_HTTP_PORT, E2E_UDP_PORT } from './test/e2e/ports';
+import {
+  E2E_BASE_URL,
+  E2E_HTTP_PORT,
+  E2E_UDP_PORT,
+} from './test/e2e/environment';
 
 export default defineConfig({
   testDir: 'test/e2e',
   projects: [
     // Every preview page receives every datagram, so these cannot run in parallel.
     { name: 'preview', testIgnore: 'scenes.spec.ts', workers: 1 },
-    { name: 'scenes', testMatch: 'scenes.spec.ts', fullyParallel: true },
+    { name: 'scene-build', testMatch: 'scenes.setup.ts' },
+    {
+      name: 'scenes',
+      testMatch: 'scenes.spec.ts',
+      dependencies: ['scene-build'],
+      fullyParallel: true,
+    },
   ],
   // The first page load waits for Vite to fill its cache.
   timeout: 300_000,

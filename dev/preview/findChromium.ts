@@ -1,5 +1,7 @@
 import which from 'which';
 
+import { LOOPBACK_HOST } from '../simulator/udp';
+
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutablePath(): string {
@@ -21,7 +23,11 @@ function findExecutablePath(): string {
 export function getChromiumLaunchOptions() {
   return {
     executablePath: findExecutablePath(),
-    // The map stand-in needs WebGL, also on a machine without a GPU.
-    args: ['--enable-unsafe-swiftshader'],
+    args: [
+      // The map stand-in needs WebGL, also on a machine without a GPU.
+      '--enable-unsafe-swiftshader',
+      // Blocks external requests. Playwright's request routing would disable the HTTP cache.
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+    ],
   };
 }

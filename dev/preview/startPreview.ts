@@ -6,8 +6,20 @@ import type { ViteDevServer } from 'vite';
 
 import { getErrorMessage } from '../../src/shared/utils/getErrorMessage';
 import { runCommand } from '../runCommand';
-import { SCENARIO_HELP, selectEventSource, SOURCE_HELP, SOURCE_OPTIONS, type EventSource } from '../simulator/eventSource';
-import { DEFAULT_UDP_PORT, LOOPBACK_HOST, parsePort, sendEvents, SOCKET_BUFFER_BYTES } from '../simulator/udp';
+import {
+  SCENARIO_HELP,
+  selectEventSource,
+  SOURCE_HELP,
+  SOURCE_OPTIONS,
+  type EventSource,
+} from '../simulator/eventSource';
+import {
+  DEFAULT_UDP_PORT,
+  LOOPBACK_HOST,
+  parsePort,
+  sendEvents,
+  SOCKET_BUFFER_BYTES,
+} from '../simulator/udp';
 import { startViteServer } from './viteServer';
 
 const DEFAULT_HTTP_PORT = '5173';
@@ -26,13 +38,18 @@ ${SOURCE_HELP}
 ${SCENARIO_HELP}`;
 
 async function bindRelaySocket(host: string, port: number): Promise<Socket> {
-  const socket = createSocket({ type: 'udp4', recvBufferSize: SOCKET_BUFFER_BYTES });
+  const socket = createSocket({
+    type: 'udp4',
+    recvBufferSize: SOCKET_BUFFER_BYTES,
+  });
   try {
     await once(socket.bind(port, host), 'listening');
   } catch (error) {
     socket.close();
     throw new Error(
-      `Cannot listen on UDP port ${port} (${getErrorMessage(error)}). Stop the program that uses it, or pass --udp-port.`,
+      `Cannot listen on UDP port ${port} (${getErrorMessage(
+        error,
+      )}). Stop the program that uses it, or pass --udp-port.`,
     );
   }
   // The HTTP server alone keeps the process alive.
@@ -40,10 +57,18 @@ async function bindRelaySocket(host: string, port: number): Promise<Socket> {
 }
 
 /** Waits for the first page that is past onboarding, so that a new user misses no alert. */
-async function playWhenReady(server: ViteDevServer, source: EventSource, port: number) {
+async function playWhenReady(
+  server: ViteDevServer,
+  source: EventSource,
+  port: number,
+) {
   await new Promise(resolve => server.ws.on('relay:ready', resolve));
   console.log(`Playing ${source.label}.`);
-  await sendEvents(source, { host: LOOPBACK_HOST, port, onFix: fix => server.ws.send('relay:fix', fix) });
+  await sendEvents(source, {
+    host: LOOPBACK_HOST,
+    port,
+    onFix: fix => server.ws.send('relay:fix', fix),
+  });
   console.log(`End of ${source.label}.`);
 }
 
@@ -64,7 +89,9 @@ runCommand(async () => {
   }
   const { scenario, capture, receiver, listen } = options;
   if ([scenario, capture, receiver, listen].filter(Boolean).length > 1) {
-    throw new Error('Pass only one of --scenario, --capture, --receiver and --listen');
+    throw new Error(
+      'Pass only one of --scenario, --capture, --receiver and --listen',
+    );
   }
   const httpPort = parsePort('--port', options.port);
   const udpPort = parsePort('--udp-port', options['udp-port']);
@@ -73,8 +100,9 @@ runCommand(async () => {
 
   const socket = await bindRelaySocket(udpHost, udpPort);
   const { server, baseUrl } = await startViteServer({ port: httpPort });
-  socket.on('message', bytes => server.ws.send('relay:datagram', { base64: bytes.toString('base64') }));
-  void server.warmupRequest('/main.ts');
+  socket.on('message', bytes =>
+    server.ws.send('relay:datagram', { base64: bytes.toString('base64') }),
+  );
 
   console.log(`Tallyho preview: ${baseUrl}`);
   console.log(`Listening for GDL90 on UDP ${udpHost}:${udpPort}.`);

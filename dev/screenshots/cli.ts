@@ -1,24 +1,35 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium } from '@playwright/test';
 
 import { getErrorMessage } from '../../src/shared/utils/getErrorMessage';
 import { getChromiumLaunchOptions } from '../preview/findChromium';
-import { startViteServer } from '../preview/viteServer';
+import { runCommand } from '../runCommand';
 import { listSceneNames } from './listScenes';
-import { applyVariant, openScenePage } from './scenePage';
-import { ALL_VARIANTS, DEVICES, formatVariant, QUICK_VARIANTS } from './variants';
+import { openScenePage, type ScenePage } from './scenePage';
+import { buildScenePage, startSceneServer } from './sceneServer';
+import {
+  ALL_VARIANTS,
+  formatVariant,
+  QUICK_VARIANTS,
+  type Variant,
+} from './variants';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const BUILD_DIRECTORY = 'build/screenshot-scenes';
+const DEVICE_SCALE_FACTOR = 1.5;
+const MAX_PAGE_COUNT = 3;
 
-const { values: options, positionals: namePrefixes } = parseArgs({
-  allowPositionals: true,
-  options: { quick: { type: 'boolean' } },
-});
-
-function isSelected(sceneName: string): boolean {
-  return namePrefixes.length === 0 || namePrefixes.some(prefix => sceneName.startsWith(prefix));
+function selectSceneNames(prefixes: string[]): string[] {
+  const sceneNames = listSceneNames().filter(
+    name =>
+      prefixes.length === 0 || prefixes.some(prefix => name.startsWith(prefix)),
+  );
+  if (sceneNames.length === 0) {
+    throw new Error(`No scene name starts with ${prefixes.join(' or ')}`);
+  }
+  return sceneNames;
 }
 
 function reportFailure(sceneName: string, message: string) {
@@ -26,35 +37,58 @@ function reportFailure(sceneName: string, message: string) {
   process.exitCode = 1;
 }
 
-async function captureScene(browser: Browser, baseUrl: string, name: string) {
-  const page = await browser.newPage({ viewport: DEVICES.phone, deviceScaleFactor: 1.5, timezoneId: 'America/Los_Angeles' });
-  page.on('pageerror', error => reportFailure(name, error.message));
-  page.on('console', message => {
-    if (message.type() === 'error') {
-      reportFailure(name, message.text());
-    }
-  });
-  await openScenePage(page, baseUrl);
-  await page.evaluate(sceneName => window.scenePage.playScene(sceneName), name).catch(error => reportFailure(name, getErrorMessage(error)));
-  for (const variant of options.quick ? QUICK_VARIANTS : ALL_VARIANTS) {
-    await applyVariant(page, variant);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${formatVariant(variant)}.png`) });
+/** A scene that fails is still captured, since the picture shows where it stopped. */
+async function captureScene(
+  scenePage: ScenePage,
+  sceneName: string,
+  variants: Variant[],
+) {
+  await scenePage
+    .playScene(sceneName)
+    .catch(error => reportFailure(sceneName, getErrorMessage(error)));
+  for (const variant of variants) {
+    await scenePage.applyVariant(variant);
+    await scenePage.page.screenshot({
+      path: path.join(
+        OUTPUT_DIRECTORY,
+        `${sceneName}.${formatVariant(variant)}.png`,
+      ),
+    });
   }
-  console.log(path.join(OUTPUT_DIRECTORY, `${name}.*.png`));
-  await page.close();
+  scenePage
+    .takeFailures()
+    .forEach(failure => reportFailure(sceneName, failure));
+  console.log(path.join(OUTPUT_DIRECTORY, `${sceneName}.*.png`));
 }
 
-async function captureScenes() {
-  const { server, baseUrl } = await startViteServer({ port: 0 });
+runCommand(async () => {
+  const { values: options, positionals: prefixes } = parseArgs({
+    allowPositionals: true,
+    options: { quick: { type: 'boolean' } },
+  });
+  const variants = options.quick ? QUICK_VARIANTS : ALL_VARIANTS;
+  const sceneNames = selectSceneNames(prefixes);
+  // The pages share one iterator, so each takes the next scene when it is free.
+  const sceneQueue = sceneNames.values();
+
+  await buildScenePage(BUILD_DIRECTORY);
   const browser = await chromium.launch(getChromiumLaunchOptions());
+  const { server, sceneUrl } = await startSceneServer(BUILD_DIRECTORY);
   try {
-    for (const name of listSceneNames().filter(isSelected)) {
-      await captureScene(browser, baseUrl, name);
-    }
+    await Promise.all(
+      sceneNames.slice(0, MAX_PAGE_COUNT).map(async () => {
+        const scenePage = await openScenePage(
+          browser,
+          sceneUrl,
+          DEVICE_SCALE_FACTOR,
+        );
+        for (const sceneName of sceneQueue) {
+          await captureScene(scenePage, sceneName, variants);
+        }
+      }),
+    );
   } finally {
     await browser.close();
     await server.close();
   }
-}
-
-void captureScenes();
+});

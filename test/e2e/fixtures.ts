@@ -3,11 +3,12 @@ import { createSocket } from 'node:dgram';
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { startPlayback } from '../../dev/capture/startPlayback';
+import { watchPageFailures } from '../../dev/preview/watchPageFailures';
 import { generateEvents, type Scenario } from '../../dev/simulator/scenario';
 import { LOOPBACK_HOST } from '../../dev/simulator/udp';
 import { storeOnboardedSettings } from '../../dev/standins/onboardedSettings';
 import { systemClock } from '../../src/platform/native/systemClock';
-import { E2E_UDP_PORT } from './ports';
+import { E2E_UDP_PORT } from './environment';
 
 interface Fixtures {
   /** The file name of each sound that has started to play, in order. */
@@ -19,27 +20,16 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   /** Fails the test on a page error, a console error or a request to another host. */
   async page({ page }, use) {
-    const failures: string[] = [];
-    page.on('pageerror', error => failures.push(`Page error: ${error.message}`));
-    page.on('console', message => {
-      if (message.type() === 'error') {
-        failures.push(`Console error: ${message.text()}`);
-      }
-    });
-    await page.context().route(
-      url => url.protocol.startsWith('http') && url.hostname !== LOOPBACK_HOST,
-      route => {
-        failures.push(`External request: ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    const takeFailures = watchPageFailures(page);
     await use(page);
-    expect(failures).toEqual([]);
+    expect(takeFailures()).toEqual([]);
   },
 
   async playedSounds({ page }, use) {
     const fileNames: string[] = [];
-    await page.exposeFunction('reportSound', url => fileNames.push(new URL(url).pathname.split('/').at(-1)));
+    await page.exposeFunction('reportSound', url =>
+      fileNames.push(new URL(url).pathname.split('/').at(-1)),
+    );
     await page.addInitScript(() => {
       const { play } = window.HTMLMediaElement.prototype;
       window.HTMLMediaElement.prototype.play = async function () {
@@ -55,8 +45,10 @@ export const test = base.extend<Fixtures>({
     let stopPlayback = () => {};
     await use(scenario => {
       stopPlayback();
-      stopPlayback = startPlayback(systemClock, generateEvents(scenario, Date.now()), ({ datagram }) =>
-        socket.send(datagram, E2E_UDP_PORT, LOOPBACK_HOST),
+      stopPlayback = startPlayback(
+        systemClock,
+        generateEvents(scenario, Date.now()),
+        ({ datagram }) => socket.send(datagram, E2E_UDP_PORT, LOOPBACK_HOST),
       );
     });
     stopPlayback();

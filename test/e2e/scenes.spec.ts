@@ -1,12 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { listSceneNames } from '../../dev/screenshots/listScenes';
-import { applyVariant, openScenePage } from '../../dev/screenshots/scenePage';
+import { openScenePage, type ScenePage } from '../../dev/screenshots/scenePage';
+import { startSceneServer } from '../../dev/screenshots/sceneServer';
 import { TOUCH_SIZES } from '../../src/shared/theme/metrics';
-import { test } from './fixtures';
-import { E2E_BASE_URL } from './ports';
+import { SCENE_BUILD_DIRECTORY } from './environment';
 
 /** 80% of full brightness. */
 const MAX_NIGHT_CHANNEL = 0xcc;
@@ -62,21 +62,34 @@ function listSmallControls(page: Page) {
     );
 }
 
+const test = base.extend<object, { scenePage: ScenePage }>({
+  scenePage: [
+    async ({ browser }, use) => {
+      const { server, sceneUrl } = await startSceneServer(
+        SCENE_BUILD_DIRECTORY,
+      );
+      await use(await openScenePage(browser, sceneUrl));
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+});
+
 for (const sceneName of listSceneNames()) {
   test(`${sceneName} meets the brightness, contrast, label and touch size limits`, async ({
-    page,
+    scenePage,
   }) => {
-    await openScenePage(page, `${E2E_BASE_URL}/`);
-    await page.evaluate(name => window.scenePage.playScene(name), sceneName);
+    const { page } = scenePage;
+    await scenePage.playScene(sceneName);
 
-    await applyVariant(page, {
+    await scenePage.applyVariant({
       device: 'phone',
       palette: 'day',
       fontScale: 1.25,
     });
     expect.soft(await listAccessibilityViolations(page)).toEqual([]);
 
-    await applyVariant(page, {
+    await scenePage.applyVariant({
       device: 'small',
       palette: 'night',
       fontScale: 1.5,
@@ -86,5 +99,7 @@ for (const sceneName of listSceneNames()) {
     expect
       .soft(await findBrightestChannel(page))
       .toBeLessThanOrEqual(MAX_NIGHT_CHANNEL);
+
+    expect(scenePage.takeFailures()).toEqual([]);
   });
 }
