@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import type { MapViewport } from '../../../platform/map';
 import { useTheme } from '../../../shared/theme/theme';
@@ -8,13 +8,9 @@ import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import type { OwnShip } from '../../../store/ownShipStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { useTrafficStore } from '../../../store/trafficStore';
-import { measureLabel } from '../../radar/components/TargetLabel';
-import { buildSquare, type Box } from '../../radar/utils/boxes';
-import { findTappedTarget } from '../../radar/utils/findTappedTarget';
-import {
-  placeLabels,
-  type LabelPlacements,
-} from '../../radar/utils/placeLabels';
+import { useLabelPlacements } from '../../traffic/hooks/useLabelPlacements';
+import { findTappedTarget } from '../../traffic/utils/findTappedTarget';
+import { buildSquare, type Box } from '../../traffic/utils/screenGeometry';
 import { SYMBOL_SIZE } from '../../traffic/utils/targetAppearance';
 import { buildLabelData, buildLabelLayers } from '../utils/labelSource';
 import { buildOwnShipSource, buildRingSources } from '../utils/ownShipSources';
@@ -46,25 +42,17 @@ export function useTrafficSources({
     () => buildLabelLayers(theme.typography),
     [theme],
   );
-  const previousLabelsRef = useRef<LabelPlacements>(new Map());
 
   const isApproximate = ownShip?.isAltitudeApproximate ?? false;
   const mappedTargets = plotTargets(targets, ownShip, viewport, viewBox);
-  const labels = placeLabels(
+  const obstacles = ownShip
+    ? [buildSquare(projectPosition(viewport, ownShip), SYMBOL_SIZE)]
+    : [];
+  const labels = useLabelPlacements(
     mappedTargets,
-    {
-      bounds: viewBox,
-      obstacles: ownShip
-        ? [buildSquare(projectPosition(viewport, ownShip), SYMBOL_SIZE)]
-        : [],
-      measureLabel: ({ target }, hasName) =>
-        measureLabel(target, hasName, isApproximate, theme.typography),
-    },
-    previousLabelsRef.current,
+    { bounds: viewBox, obstacles },
+    isApproximate,
   );
-  useEffect(() => {
-    previousLabelsRef.current = labels;
-  });
 
   const drawnTargets = mappedTargets.map(({ target }) => target);
   return {

@@ -8,7 +8,7 @@ import {
 import type {
   LabelPlacement,
   LabelPlacements,
-} from '../../radar/utils/placeLabels';
+} from '../../traffic/utils/placeLabels';
 import { getTargetTone } from '../../traffic/utils/targetAppearance';
 import {
   formatAltitudeTag,

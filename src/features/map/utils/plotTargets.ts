@@ -6,12 +6,16 @@ import {
   projectPosition,
 } from '../../../shared/utils/mercator';
 import type { Target } from '../../../store/trafficStore';
-import { areOverlapping, buildSquare, type Box } from '../../radar/utils/boxes';
-import type { PlottedTarget } from '../../radar/utils/radarGeometry';
+import {
+  areOverlapping,
+  buildSquare,
+  type Box,
+} from '../../traffic/utils/screenGeometry';
 import {
   getVectorLengthNm,
   isThreat,
   limitDrawnTargets,
+  type PlottedTarget,
 } from '../../traffic/utils/targetAppearance';
 
 /** A target this far outside the view can still reach it with its vector. */

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../shared/components/AppText';
 import { useDirectionDisplay } from '../../../store/hooks/useDirectionDisplay';
-import { convertPolarToPoint, type RadarView } from '../utils/radarGeometry';
+import { convertPolarToPoint } from '../../traffic/utils/screenGeometry';
+import type { RadarView } from '../utils/radarGeometry';
 import { GlidingView } from './GlidingView';
 
 /** The width of the band outside the rim that the letters turn in. */

@@ -1,21 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, {
-  Easing,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
-  withTiming,
 } from 'react-native-reanimated';
 
+import { animateLinearly } from '../../../shared/hooks/animateLinearly';
 import { TICK_INTERVAL_MS } from '../../../shared/utils/ticker';
-import type { Point } from '../utils/radarGeometry';
-
-const GLIDE = {
-  duration: TICK_INTERVAL_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
+import type { Point } from '../../traffic/utils/screenGeometry';
 
 interface GlidingViewProps extends ViewProps, Point {
   size: number;
@@ -26,8 +18,8 @@ export function GlidingView({ x, y, size, ...viewProps }: GlidingViewProps) {
   const translateX = useSharedValue(x);
   const translateY = useSharedValue(y);
   useEffect(() => {
-    translateX.set(withTiming(x, GLIDE));
-    translateY.set(withTiming(y, GLIDE));
+    animateLinearly(translateX, x, TICK_INTERVAL_MS);
+    animateLinearly(translateY, y, TICK_INTERVAL_MS);
   }, [translateX, translateY, x, y]);
   const motion = useAnimatedStyle(() => ({
     transform: [

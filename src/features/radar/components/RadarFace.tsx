@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../shared/theme/theme';
 import type { AlertLevel } from '../../../store/trafficStore';
-import { convertPolarToPoint } from '../utils/radarGeometry';
+import { convertPolarToPoint } from '../../traffic/utils/screenGeometry';
 
 /** Room for the stroke of a ring that lies on the rim. */
 const STROKE_MARGIN = 2;

@@ -12,7 +12,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../../shared/theme/theme';
-import { convertPolarToPoint } from '../utils/radarGeometry';
+import { convertPolarToPoint } from '../../traffic/utils/screenGeometry';
 
 const REVOLUTION_MS = 4000;
 

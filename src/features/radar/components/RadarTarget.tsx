@@ -5,13 +5,13 @@ import { RADII, TOUCH_SIZES } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { TargetSymbol } from '../../traffic/components/TargetSymbol';
 import type { OwnShipReference } from '../../traffic/hooks/useOwnShipReference';
+import type { LabelPlacement } from '../../traffic/utils/placeLabels';
 import {
   getSymbolKind,
   getTargetTone,
+  type PlottedTarget,
 } from '../../traffic/utils/targetAppearance';
 import { describeTarget } from '../../traffic/utils/targetText';
-import type { LabelPlacement } from '../utils/placeLabels';
-import type { PlottedTarget } from '../utils/radarGeometry';
 import { GlidingView } from './GlidingView';
 import { TargetLabel } from './TargetLabel';
 

@@ -1,17 +1,14 @@
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
-import { useTheme } from '../../../shared/theme/theme';
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { Target } from '../../../store/trafficStore';
+import { useLabelPlacements } from '../../traffic/hooks/useLabelPlacements';
 import { useOwnShipReference } from '../../traffic/hooks/useOwnShipReference';
-import type { Box } from '../utils/boxes';
-import { findTappedTarget } from '../utils/findTappedTarget';
-import { placeLabels, type LabelPlacements } from '../utils/placeLabels';
+import { findTappedTarget } from '../../traffic/utils/findTappedTarget';
+import type { Box } from '../../traffic/utils/screenGeometry';
 import { plotTarget, type RadarView } from '../utils/radarGeometry';
 import { RadarTarget } from './RadarTarget';
-import { measureLabel } from './TargetLabel';
 
 interface RadarTargetsProps {
   /** In order of urgency. */
@@ -33,29 +30,13 @@ export function RadarTargets({
   selectedIcaoHex,
   onSelect,
 }: RadarTargetsProps) {
-  const { typography } = useTheme();
   const ownShip = useOwnShipReference();
-  const previousLabels = useRef<LabelPlacements>(new Map());
-
   const plottedTargets = targets.map(target => plotTarget(target, view));
-  const labels = placeLabels(
+  const labels = useLabelPlacements(
     plottedTargets,
-    {
-      bounds: { x: 0, y: 0, ...size },
-      obstacles,
-      measureLabel: ({ target }, hasName) =>
-        measureLabel(
-          target,
-          hasName,
-          ownShip.isAltitudeApproximate,
-          typography,
-        ),
-    },
-    previousLabels.current,
+    { bounds: { x: 0, y: 0, ...size }, obstacles },
+    ownShip.isAltitudeApproximate,
   );
-  useEffect(() => {
-    previousLabels.current = labels;
-  });
 
   const tap = useTapGesture({
     testID: 'radar-tap',

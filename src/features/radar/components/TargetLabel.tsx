@@ -2,53 +2,17 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
 import { createStyles } from '../../../shared/theme/createStyles';
-import type { Typography } from '../../../shared/theme/typography';
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
-import { estimateTextWidth } from '../../../shared/utils/estimateTextWidth';
-import type { Target } from '../../../store/trafficStore';
-import {
-  AltitudeTag,
-  TREND_ARROW_WIDTH,
-} from '../../traffic/components/AltitudeTag';
-import {
-  formatAltitudeTag,
-  formatTargetName,
-  getNameTone,
-  getVerticalTrend,
-} from '../../traffic/utils/targetText';
-import type { LabelPlacement } from '../utils/placeLabels';
-import type { PlottedTarget } from '../utils/radarGeometry';
+import { AltitudeTag } from '../../traffic/components/AltitudeTag';
+import { getLabelLineHeight } from '../../traffic/utils/measureLabel';
+import type { LabelPlacement } from '../../traffic/utils/placeLabels';
+import type { PlottedTarget } from '../../traffic/utils/targetAppearance';
+import { formatTargetName, getNameTone } from '../../traffic/utils/targetText';
 
 /** Text hugs the symbol, by the side that the label is on: left, centre, right. */
 const ALIGNMENTS = ['flex-end', 'center', 'flex-start'] as const;
 
 /** Lets a line that is wider than its estimate overflow in place of wrapping. */
 const OVERFLOW_WIDTH = 40;
-
-function getLineHeight({ fontSize }: { fontSize: number }): number {
-  return Math.ceil(fontSize * 1.1);
-}
-
-export function measureLabel(
-  target: Target,
-  hasName: boolean,
-  isApproximate: boolean,
-  { body, label }: Typography,
-): Size {
-  const tagWidth =
-    estimateTextWidth(formatAltitudeTag(target, isApproximate), body.fontSize) +
-    (getVerticalTrend(target) ? TREND_ARROW_WIDTH : 0);
-  if (!hasName) {
-    return { width: tagWidth, height: getLineHeight(body) };
-  }
-  return {
-    width: Math.max(
-      tagWidth,
-      estimateTextWidth(formatTargetName(target), label.fontSize),
-    ),
-    height: getLineHeight(body) + getLineHeight(label),
-  };
-}
 
 interface TargetLabelProps {
   plotted: PlottedTarget;
@@ -101,9 +65,9 @@ export function TargetLabel({
 const useStyles = createStyles(({ colors, typography }) => ({
   label: { position: 'absolute', left: '50%', top: '50%' },
   halo: { textShadowColor: colors.background, textShadowRadius: 3 },
-  altitude: { lineHeight: getLineHeight(typography.body) },
+  altitude: { lineHeight: getLabelLineHeight(typography.body) },
   name: {
     fontSize: typography.label.fontSize,
-    lineHeight: getLineHeight(typography.label),
+    lineHeight: getLabelLineHeight(typography.label),
   },
 }));

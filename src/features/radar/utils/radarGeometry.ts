@@ -1,19 +1,17 @@
-import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
 import type { Target } from '../../../store/trafficStore';
+import {
+  convertPolarToPoint,
+  type Point,
+} from '../../traffic/utils/screenGeometry';
 import {
   getVectorLengthNm,
   isThreat,
   limitDrawnTargets,
+  type PlottedTarget,
 } from '../../traffic/utils/targetAppearance';
 
 export const RANGES_NM = [2, 5, 10, 20];
 export const DEFAULT_RANGE_NM = 5;
-
-/** In dp from own-ship; x is to the right and y is down. */
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface RadarView {
   rangeNm: number;
@@ -23,26 +21,12 @@ export interface RadarView {
   upDeg: number;
 }
 
-export interface PlottedTarget extends Point {
-  target: Target;
-  /** The track, clockwise from up; null when it is unknown. */
-  rotationDeg: number | null;
-  /** In dp, cut off at the rim. */
-  vectorLength: number;
-}
-
 export function getNextRangeNm(rangeNm: number): number {
   return RANGES_NM[(RANGES_NM.indexOf(rangeNm) + 1) % RANGES_NM.length];
 }
 
-/** The point at `length` from the centre, `angleDeg` clockwise from up. */
-export function convertPolarToPoint(angleDeg: number, length: number): Point {
-  const angle = angleDeg * RADIANS_PER_DEGREE;
-  return { x: length * Math.sin(angle), y: -length * Math.cos(angle) };
-}
-
 /** A distance beyond the range maps to the rim. */
-export function convertDistanceToLength(
+function convertDistanceToLength(
   distanceNm: number,
   { rangeNm, radius }: RadarView,
 ): number {
@@ -79,7 +63,7 @@ function computeLengthToRim(
   return Math.sqrt(Math.max(0, radius ** 2 - acrossSquared)) - along;
 }
 
-/** A target without a bearing is plotted at the top of its ring, which is where its label goes. */
+/** A target without a bearing is plotted at the top of its ring, which is where its label goes. A vector ends at the rim. */
 export function plotTarget(target: Target, view: RadarView): PlottedTarget {
   const position = convertPolarToPoint(
     target.bearingDeg === null ? 0 : target.bearingDeg - view.upDeg,

@@ -1,7 +1,7 @@
 import { SPACING, TOUCH_SIZES } from '../../../shared/theme/metrics';
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import { clampNumber } from '../../../shared/utils/math';
-import { buildSquare, type Box } from './boxes';
+import { buildSquare, type Box } from '../../traffic/utils/screenGeometry';
 
 export const ROW_HEIGHT = TOUCH_SIZES.flight;
 

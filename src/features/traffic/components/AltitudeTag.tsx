@@ -4,11 +4,9 @@ import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { ICON_SIZES } from '../../../shared/theme/metrics';
 import type { Target } from '../../../store/trafficStore';
+import { TREND_ARROW_WIDTH } from '../utils/measureLabel';
 import { getTargetTone } from '../utils/targetAppearance';
 import { formatAltitudeTag, getVerticalTrend } from '../utils/targetText';
-
-/** The arrow glyph has wide margins, which the tag overlaps. */
-export const TREND_ARROW_WIDTH = 13;
 
 interface AltitudeTagProps {
   target: Target;

@@ -1,6 +1,7 @@
 import type { ColorName } from '../../../shared/theme/colors';
 import type { Target } from '../../../store/trafficStore';
 import { getThreatLevel } from './alertLevel';
+import type { Point } from './screenGeometry';
 
 /** Symbol paths are centred on 0,0, point up, and fit a square of `SYMBOL_SIZE` with their frame. */
 export const SYMBOL_SIZE = 36;
@@ -35,6 +36,15 @@ export const SYMBOL_STYLES = {
 } satisfies Record<string, SymbolStyle>;
 
 export type SymbolKind = keyof typeof SYMBOL_STYLES;
+
+/** A target at its position on the radar or the map. */
+export interface PlottedTarget extends Point {
+  target: Target;
+  /** The track, clockwise from up; null when it is unknown. */
+  rotationDeg: number | null;
+  /** In dp. */
+  vectorLength: number;
+}
 
 export function isThreat(target: Target): boolean {
   return getThreatLevel(target) !== 'none';

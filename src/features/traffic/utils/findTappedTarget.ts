@@ -1,7 +1,7 @@
 import { TOUCH_SIZES } from '../../../shared/theme/metrics';
-import { areOverlapping, buildSquare } from './boxes';
 import type { LabelPlacements } from './placeLabels';
-import type { PlottedTarget, Point } from './radarGeometry';
+import { areOverlapping, buildSquare, type Point } from './screenGeometry';
+import type { PlottedTarget } from './targetAppearance';
 
 /** The target whose label is under `tap`, or else the nearest symbol within a touch target's reach. */
 export function findTappedTarget(

@@ -1,9 +1,21 @@
-import type { Point } from './radarGeometry';
+import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
+
+/** In dp from the centre of a traffic display; x is to the right and y is down. */
+export interface Point {
+  x: number;
+  y: number;
+}
 
 /** `x` and `y` are the centre. */
 export interface Box extends Point {
   width: number;
   height: number;
+}
+
+/** The point at `length` from the centre, `angleDeg` clockwise from up. */
+export function convertPolarToPoint(angleDeg: number, length: number): Point {
+  const angle = angleDeg * RADIANS_PER_DEGREE;
+  return { x: length * Math.sin(angle), y: -length * Math.cos(angle) };
 }
 
 export function buildSquare({ x, y }: Point, size: number): Box {

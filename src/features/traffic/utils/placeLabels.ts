@@ -1,24 +1,22 @@
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { Target } from '../../../store/trafficStore';
 import {
+  areOverlapping,
+  buildSquare,
+  convertPolarToPoint,
+  isCrossedByLine,
+  isInside,
+  type Box,
+  type Point,
+} from './screenGeometry';
+import {
   getSymbolKind,
   isThreat,
   SYMBOL_SIZE,
   SYMBOL_STYLES,
-} from '../../traffic/utils/targetAppearance';
-import { describeEmergency } from '../../traffic/utils/targetText';
-import {
-  areOverlapping,
-  buildSquare,
-  isCrossedByLine,
-  isInside,
-  type Box,
-} from './boxes';
-import {
-  convertPolarToPoint,
   type PlottedTarget,
-  type Point,
-} from './radarGeometry';
+} from './targetAppearance';
+import { describeEmergency } from './targetText';
 
 /** With more targets than this, names are dropped. */
 const MAX_NAMED_TARGET_COUNT = 10;
@@ -54,7 +52,7 @@ export interface LabelLayout {
   bounds: Box;
   /** Own-ship and the other fixed marks. */
   obstacles: Box[];
-  measureLabel(plotted: PlottedTarget, hasName: boolean): Size;
+  measureLabel(target: Target, hasName: boolean): Size;
 }
 
 function getSymbolBox(plotted: PlottedTarget): Box {
@@ -85,7 +83,7 @@ function listCandidates(
   sides: Point[],
   layout: LabelLayout,
 ): LabelPlacement[] {
-  const size = layout.measureLabel(plotted, hasName);
+  const size = layout.measureLabel(plotted.target, hasName);
   const clearance = getSymbolBox(plotted).width / 2 + LABEL_GAP;
   return sides.map(side => ({
     side,

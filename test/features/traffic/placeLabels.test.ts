@@ -1,11 +1,11 @@
-import { areOverlapping } from '../../../src/features/radar/utils/boxes';
-import { findTappedTarget } from '../../../src/features/radar/utils/findTappedTarget';
-import { placeLabels } from '../../../src/features/radar/utils/placeLabels';
+import { areOverlapping } from '../../../src/features/traffic/utils/screenGeometry';
+import { findTappedTarget } from '../../../src/features/traffic/utils/findTappedTarget';
+import { placeLabels } from '../../../src/features/traffic/utils/placeLabels';
 
 const LAYOUT = {
   bounds: { x: 0, y: 0, width: 400, height: 400 },
   obstacles: [],
-  measureLabel: (_plotted, hasName) =>
+  measureLabel: (_target, hasName) =>
     hasName ? { width: 70, height: 36 } : { width: 36, height: 20 },
 };
 
