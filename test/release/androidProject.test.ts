@@ -142,6 +142,15 @@ test.each(['cloud-backup', 'device-transfer'])(
   },
 );
 
+test('gives SQLite a temporary directory before React Native loads', () => {
+  expect(
+    readProjectFile(
+      MAIN_DIRECTORY,
+      'java/app/tallyho/radar/MainApplication.kt',
+    ),
+  ).toMatch(/setenv\("SQLITE_TMPDIR", cacheDir[^]*loadReactNative\(this\)/);
+});
+
 test('rotates without recreating the activity', () => {
   expect(application.activity.screenOrientation).toBeUndefined();
   expect(application.activity.configChanges).toMatch(/orientation.*screenSize/);
