@@ -12,7 +12,7 @@ import { METERS_PER_FOOT } from '../../src/shared/utils/units';
 
 const OUTPUT_PATH = path.join(
   __dirname,
-  '../../src/shared/assets/geoid.generated.json',
+  '../../src/shared/data/geoid.generated.json',
 );
 
 const STEP_DEG = 0.5;

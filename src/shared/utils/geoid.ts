@@ -1,4 +1,4 @@
-import { separationsFt, stepDeg } from '../assets/geoid.generated.json';
+import { separationsFt, stepDeg } from '../data/geoid.generated.json';
 import type { LatLon } from '../types';
 import { clampNumber, interpolateLinear } from './math';
 
