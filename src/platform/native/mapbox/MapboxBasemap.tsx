@@ -5,11 +5,11 @@ import {
   MapView,
   RasterDemSource,
 } from '@rnmapbox/maps';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { MAP_COLORS } from '../../../shared/theme/mapColors';
-import { SPACING } from '../../../shared/theme/metrics';
 import type { MapViewProps } from '../../map';
 import {
   STYLE_URL,
@@ -18,17 +18,31 @@ import {
   type StartMapbox,
 } from './mapboxSession';
 import { MapboxSource } from './MapboxSource';
+import {
+  computeLogoLayout,
+  LOGO_WIDTH,
+  ORNAMENT_SIZE,
+  ZERO_OFFSET,
+} from './ornamentLayout';
 import { useMapboxGestures } from './useMapboxGestures';
 
-const LOGO_WIDTH = 92;
-/** The logo and the attribution button beside it. */
-const ORNAMENT_SIZE = { width: LOGO_WIDTH + 48, height: 48 };
-
-/** On Android a zoom by tapping is not reported as a gesture. */
-const GESTURE_SETTINGS = {
-  doubleTapToZoomInEnabled: false,
-  doubleTouchToZoomOutEnabled: false,
-};
+/**
+ * Props that the native view loses if it gets them at its creation: on iOS the
+ * style replaces the projection, Android drops the frame rate, and on both
+ * `zoomEnabled` can overwrite the gesture settings.
+ */
+function buildDeferredProps(isInteractive: boolean) {
+  return {
+    projection: 'mercator',
+    preferredFramesPerSecond: 30,
+    gestureSettings: {
+      // On Android a zoom by tapping is not reported as a gesture.
+      doubleTapToZoomInEnabled: false,
+      doubleTouchToZoomOutEnabled: false,
+      quickZoomEnabled: isInteractive,
+    },
+  } as const;
+}
 
 const PaletteLayers = memo(({ palette }: Pick<MapViewProps, 'palette'>) => {
   const colors = MAP_COLORS[palette];
@@ -51,6 +65,7 @@ const PaletteLayers = memo(({ palette }: Pick<MapViewProps, 'palette'>) => {
 
 interface MapboxBasemapProps extends MapViewProps {
   startMapbox: StartMapbox;
+  isStyleLoaded: boolean;
   loadHandlers: { onDidFinishLoadingStyle(): void; onMapLoadingError(): void };
   children: ReactNode;
 }
@@ -58,32 +73,35 @@ interface MapboxBasemapProps extends MapViewProps {
 export function MapboxBasemap(props: MapboxBasemapProps) {
   const { palette, images, sources, isInteractive = true } = props;
   const gestureHandlers = useMapboxGestures(props);
+  const [safeArea, setSafeArea] = useState(ZERO_OFFSET);
   if (!useIsMapboxStarted(props.startMapbox)) {
     return null;
   }
-  const inset = props.attributionInset ?? { left: 0, bottom: 0 };
-  const left = inset.left + SPACING.sm;
-  const bottom = inset.bottom + SPACING.sm;
+  const { offset, margin } = computeLogoLayout(
+    props.attributionInset ?? ZERO_OFFSET,
+    safeArea,
+  );
   const backgroundColor = MAP_COLORS[palette].logoDimmer;
 
   return (
-    <>
+    <SafeAreaListener
+      style={StyleSheet.absoluteFill}
+      onChange={({ insets }) => setSafeArea(insets)}
+    >
       <MapView
         style={StyleSheet.absoluteFill}
         styleURL={STYLE_URL}
-        projection="mercator"
         // A SurfaceView ignores rounded corners and screen transitions.
         surfaceView={false}
-        preferredFramesPerSecond={30}
         requestDisallowInterceptTouchEvent={isInteractive}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}
         pitchEnabled={false}
-        gestureSettings={GESTURE_SETTINGS}
         scaleBarEnabled={false}
-        logoPosition={{ left, bottom }}
-        attributionPosition={{ left: left + LOGO_WIDTH, bottom }}
+        logoPosition={margin}
+        attributionPosition={{ ...margin, left: margin.left + LOGO_WIDTH }}
+        {...(props.isStyleLoaded && buildDeferredProps(isInteractive))}
         {...props.loadHandlers}
         {...gestureHandlers}
       >
@@ -96,9 +114,9 @@ export function MapboxBasemap(props: MapboxBasemapProps) {
       </MapView>
       <View
         testID="logo-dimmer"
-        style={[styles.dimmer, { left, bottom, backgroundColor }]}
+        style={[styles.dimmer, offset, { backgroundColor }]}
       />
-    </>
+    </SafeAreaListener>
   );
 }
 

@@ -1,5 +1,5 @@
 import { Camera, type CameraStop } from '@rnmapbox/maps';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
 
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import { ZOOM_LIMITS, type MapCamera } from '../../map';
@@ -21,34 +21,43 @@ function buildCameraStop(camera: MapCamera, size: Size): CameraStop {
 }
 
 interface MapboxCameraProps {
-  initialCamera: MapCamera | null;
   camera: MapCamera | null;
-  size: Size;
+  /** Where to start if `camera` is null when the style has loaded. */
+  initialCameraRef: RefObject<MapCamera | null>;
+  isStyleLoaded: boolean;
+  size: Size | null;
 }
 
-/** Uses commands, since a prop that repeats its values would not undo a pan. */
+/**
+ * Uses commands, since a prop that repeats its values would not undo a pan.
+ * Mount it together with the map: iOS applies a camera's last command again at
+ * the first layout after the camera mounts, which would also undo a pan.
+ */
 export function MapboxCamera({
-  initialCamera,
   camera,
+  initialCameraRef,
+  isStyleLoaded,
   size,
 }: MapboxCameraProps) {
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
-  const [defaultSettings] = useState(() =>
-    initialCamera ? buildCameraStop(initialCamera, size) : undefined,
-  );
+  const hasPositionRef = useRef(false);
   useEffect(() => {
-    if (camera) {
-      cameraRef.current?.setCamera({
-        ...buildCameraStop(camera, size),
-        animationDuration: camera.animationMs ?? 0,
-        animationMode: camera.animationMs ? 'linearTo' : 'none',
-      });
+    const isInitial = !hasPositionRef.current;
+    const target = camera ?? (isInitial ? initialCameraRef.current : null);
+    if (!isStyleLoaded || !size || !target) {
+      return;
     }
-  }, [camera, size]);
+    hasPositionRef.current = true;
+    const animationMs = isInitial ? 0 : target.animationMs ?? 0;
+    cameraRef.current?.setCamera({
+      ...buildCameraStop(target, size),
+      animationDuration: animationMs,
+      animationMode: animationMs > 0 ? 'linearTo' : 'none',
+    });
+  }, [camera, initialCameraRef, isStyleLoaded, size]);
   return (
     <Camera
       ref={cameraRef}
-      defaultSettings={defaultSettings}
       minZoomLevel={ZOOM_LIMITS.min}
       maxZoomLevel={ZOOM_LIMITS.max}
     />

@@ -22,9 +22,15 @@ const TERRAIN_STYLE = { exaggeration: 1 };
 
 export type TerrainMapRef = RefObject<MapView | null>;
 
-/** Mapbox answers only for points inside the view, so the view is as large as the area. */
+/**
+ * Mapbox answers only for points inside the view, so the view is as large as
+ * the area. While tiles load it may answer from coarser ones, which flatten
+ * peaks, so `mapRef` is set only once the view at `center` has loaded.
+ */
 const TerrainMap = memo(
   ({ center, mapRef }: { center: LatLon; mapRef: TerrainMapRef }) => {
+    const [loadedCenter, setLoadedCenter] = useState<LatLon | null>(null);
+    const markLoaded = () => setLoadedCenter(center);
     const side = Math.ceil(
       (2 * PERSPECTIVE_MARGIN * (ELEVATION_RADIUS_NM + RECENTER_DISTANCE_NM)) /
         computeNmPerDp(center.lat, SAMPLING_ZOOM),
@@ -35,13 +41,16 @@ const TerrainMap = memo(
     };
     return (
       <MapView
-        ref={mapRef}
+        ref={loadedCenter === center ? mapRef : null}
         style={{ width: side, height: side }}
         styleURL={STYLE_URL}
         projection="mercator"
         surfaceView={false}
         preferredFramesPerSecond={5}
         scaleBarEnabled={false}
+        // iOS sends idle events only after an asynchronous subscription, and so can miss the first.
+        onDidFinishLoadingMap={markLoaded}
+        onMapIdle={markLoaded}
       >
         <Camera
           defaultSettings={stop}

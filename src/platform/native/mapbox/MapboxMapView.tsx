@@ -19,6 +19,7 @@ export function MapboxMapView(
   const { camera, isPaused = false, onPanEnd, onMissingResourceChange } = props;
   const [size, onLayout] = useMeasuredSize();
   const { phase, missingResource, loadHandlers } = useBasemapStatus(isPaused);
+  const isStyleLoaded = phase === 'loaded';
   useEffect(
     () => onMissingResourceChange?.(missingResource),
     [missingResource, onMissingResourceChange],
@@ -38,17 +39,20 @@ export function MapboxMapView(
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
       {phase !== 'failed' && (
-        <MapboxBasemap {...props} loadHandlers={loadHandlers}>
-          {phase === 'loaded' && size && (
-            <MapboxCamera
-              initialCamera={plainCameraRef.current}
-              camera={camera}
-              size={size}
-            />
-          )}
+        <MapboxBasemap
+          {...props}
+          isStyleLoaded={isStyleLoaded}
+          loadHandlers={loadHandlers}
+        >
+          <MapboxCamera
+            camera={camera}
+            initialCameraRef={plainCameraRef}
+            isStyleLoaded={isStyleLoaded}
+            size={size}
+          />
         </MapboxBasemap>
       )}
-      {phase !== 'loaded' && (
+      {!isStyleLoaded && (
         <PlainMapView {...props} onPanEnd={handlePlainPanEnd} />
       )}
     </View>

@@ -16,6 +16,8 @@ type BasemapEvent = 'styleLoaded' | 'error' | 'timeout';
 
 const LOADED: BasemapStatus = { phase: 'loaded', missingResource: null };
 const FAILED: BasemapStatus = { phase: 'failed', missingResource: 'style' };
+/** The error may concern only a sprite or a source, and then the style still loads. */
+const LOADING_AFTER_ERROR: BasemapStatus = { ...FAILED, phase: 'loading' };
 
 function reduceStatus(
   status: BasemapStatus,
@@ -23,9 +25,12 @@ function reduceStatus(
 ): BasemapStatus {
   switch (status.phase) {
     case 'loading':
+      if (event === 'error') {
+        return LOADING_AFTER_ERROR;
+      }
       return event === 'styleLoaded' ? LOADED : FAILED;
     case 'failed':
-      return event === 'timeout' ? { ...status, phase: 'loading' } : status;
+      return event === 'timeout' ? LOADING_AFTER_ERROR : status;
     case 'loaded':
       return event === 'error'
         ? { ...status, missingResource: 'tiles' }
@@ -39,7 +44,7 @@ const TIMEOUTS_MS = {
   loaded: TILE_ERROR_DURATION_MS,
 };
 
-/** Mapbox has one error event: before the style has loaded it concerns the style, afterwards a tile. */
+/** Mapbox has one error event: it counts against the style until that has loaded, and against tiles afterwards. */
 export function useBasemapStatus(isPaused: boolean) {
   const [status, dispatchEvent] = useReducer(reduceStatus, {
     phase: 'loading',

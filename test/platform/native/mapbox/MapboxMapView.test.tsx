@@ -1,7 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Config } from 'react-native-config';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 import { Polyline } from 'react-native-svg';
 
 import { createMapboxPlatform } from '../../../../src/platform/native/mapbox/createMapboxPlatform';
@@ -122,11 +123,32 @@ describe('style', () => {
     },
   );
 
-  test('loads a failed style again, but not while paused', async () => {
-    const { getMissingResource, updateProps } = await renderMap({
-      isPaused: true,
-    });
+  test('shows a style that loads after an error', async () => {
+    const { getMissingResource } = await renderMap();
+
     emitMapEvent('onMapLoadingError');
+    emitMapEvent('onDidFinishLoadingStyle');
+
+    expect(getMissingResource()).toBeNull();
+    expect(isPathOnPlainMap()).toBe(false);
+  });
+
+  test.each(['projection', 'preferredFramesPerSecond', 'gestureSettings'])(
+    'sets %s only after the style has loaded',
+    async propName => {
+      await renderMap();
+      expect(getProps('MapView')).not.toHaveProperty(propName);
+
+      emitMapEvent('onDidFinishLoadingStyle');
+
+      expect(getProps('MapView')).toHaveProperty(propName);
+    },
+  );
+
+  test('loads a failed style again, but not while paused', async () => {
+    const { getMissingResource, updateProps } = await renderMap();
+    await advanceTimers(STYLE_TIMEOUT_MS);
+    updateProps({ isPaused: true });
     await advanceTimers(STYLE_RETRY_INTERVAL_MS);
     expect(screen.UNSAFE_queryByType('MapView')).toBeNull();
 
@@ -169,6 +191,29 @@ describe('ornaments', () => {
     expect(props.logoPosition).toEqual({ left: 48, bottom: 108 });
     expect(props.attributionPosition.bottom).toBe(108);
   });
+
+  test.each([
+    ['ios', { left: 8, bottom: 87 }],
+    ['android', { left: 67, bottom: 108 }],
+  ])(
+    'keeps the logo in the safe area and under the dimmer on %s',
+    async (os, expectedMargin) => {
+      const replacedOs = jest.replaceProperty(Platform, 'OS', os);
+      await renderMap({ attributionInset: { left: 4, bottom: 100 } });
+
+      act(() =>
+        getProps(SafeAreaListener).onChange({
+          insets: { left: 59, bottom: 21 },
+        }),
+      );
+      replacedOs.restore();
+
+      expect(getProps('MapView').logoPosition).toEqual(expectedMargin);
+      expect(
+        StyleSheet.flatten(screen.getByTestId('logo-dimmer').props.style),
+      ).toMatchObject({ left: 67, bottom: 108 });
+    },
+  );
 
   test('dims the white logo to at most 0xCC at night', async () => {
     await renderMap({ palette: 'night' });
@@ -219,6 +264,20 @@ describe('camera and gestures', () => {
     expect(mapbox.cameraStops).toMatchObject([
       { centerCoordinate: [10, 0], heading: 0, animationMode: 'none' },
       { heading: 90, animationMode: 'linearTo', animationDuration: 500 },
+    ]);
+  });
+
+  test('jumps to the last camera when the style loads with a null camera', async () => {
+    const { updateProps } = await renderMap({
+      camera: { ...CAMERA, animationMs: 500 },
+    });
+    updateProps({ camera: null });
+    expect(mapbox.cameraStops).toEqual([]);
+
+    emitMapEvent('onDidFinishLoadingStyle');
+
+    expect(mapbox.cameraStops).toMatchObject([
+      { centerCoordinate: [10, 0], animationMode: 'none' },
     ]);
   });
 

@@ -38,6 +38,9 @@ async function startDownload() {
   return { offlineMaps, events };
 }
 
+const emitMapEvent = name =>
+  act(() => screen.UNSAFE_getByType('MapView').props[name]());
+
 async function mountSampler(center = POSITION) {
   const { map, offlineMaps } = createMapboxPlatform();
   render(<map.ElevationSampler center={center} />);
@@ -165,6 +168,7 @@ describe('packs', () => {
 describe('elevations', () => {
   test('converts metres to feet, and each failed or empty query to null', async () => {
     const { offlineMaps } = await mountSampler();
+    emitMapEvent('onMapIdle');
     mapbox.queryElevation = jest
       .fn()
       .mockResolvedValueOnce(304.8)
@@ -178,8 +182,35 @@ describe('elevations', () => {
     expect(mapbox.queryElevation).toHaveBeenCalledWith([-122.5, 37.5]);
   });
 
+  test.each(['onDidFinishLoadingMap', 'onMapIdle'])(
+    'returns null until %s',
+    async eventName => {
+      const { offlineMaps } = await mountSampler();
+      mapbox.queryElevation = () => 304.8;
+      expect(await offlineMaps.getElevations([POSITION])).toEqual([null]);
+
+      emitMapEvent(eventName);
+
+      expect(await offlineMaps.getElevations([POSITION])).toEqual([1000]);
+    },
+  );
+
+  test('returns null after a move until the map is idle again', async () => {
+    const { map, offlineMaps } = await mountSampler();
+    emitMapEvent('onMapIdle');
+    mapbox.queryElevation = () => 304.8;
+    const center = computeDestination(POSITION, 0, 50);
+
+    screen.rerender(<map.ElevationSampler center={center} />);
+    expect(await offlineMaps.getElevations([center])).toEqual([null]);
+
+    emitMapEvent('onMapIdle');
+    expect(await offlineMaps.getElevations([center])).toEqual([1000]);
+  });
+
   test('returns null once the sampler is unmounted', async () => {
     const { offlineMaps } = await mountSampler();
+    emitMapEvent('onMapIdle');
     mapbox.queryElevation = () => 100;
     screen.unmount();
 
