@@ -42,6 +42,36 @@ test('an unknown node is queried again after the retry delay, not before', async
   expect(elevationsFtByNode.get(FIRST_KEY)).toBe(0);
 });
 
+test('a coarse elevation is replaced when the node is queried again', async () => {
+  const { loadNodes, elevationsFtByNode } = createCache(
+    jest.fn(() => 2400).mockReturnValueOnce(1100),
+  );
+  await loadNodes([FIRST_KEY], WORLD, 0);
+  expect(elevationsFtByNode.get(FIRST_KEY)).toBe(1100);
+  await loadNodes(listKeys(2000, 1), WORLD, RETRY_DELAY_MS);
+  expect(elevationsFtByNode.get(FIRST_KEY)).toBe(2400);
+});
+
+test('a node is queried until two consecutive results agree', async () => {
+  const { loadNodes, countQueries } = createCache(
+    jest.fn(() => 2400).mockReturnValueOnce(1100),
+  );
+  await loadNodes([FIRST_KEY], WORLD, 0);
+  for (let retryCount = 1; retryCount <= 5; retryCount++) {
+    await loadNodes([], WORLD, retryCount * RETRY_DELAY_MS);
+  }
+  expect(countQueries()).toBe(3);
+});
+
+test('an elevation that cannot be confirmed is removed', async () => {
+  const { loadNodes, elevationsFtByNode } = createCache(
+    jest.fn(() => null).mockReturnValueOnce(1100),
+  );
+  await loadNodes([FIRST_KEY], WORLD, 0);
+  await loadNodes([], WORLD, RETRY_DELAY_MS);
+  expect(elevationsFtByNode.size).toBe(0);
+});
+
 test('a node outside every ready region is not queried', async () => {
   const { loadNodes, countQueries } = createCache();
   const regions = [
@@ -54,8 +84,8 @@ test('a node outside every ready region is not queried', async () => {
 
 test('a full cache drops its oldest nodes', async () => {
   const { loadNodes, elevationsFtByNode } = createCache();
-  for (let count = 0; count <= MAX_NODE_COUNT; count += 100) {
-    await loadNodes(listKeys(100, count), WORLD, count * 10);
+  for (let count = 0; count <= MAX_NODE_COUNT; count += 50) {
+    await loadNodes(listKeys(50, count), WORLD, count * 10);
   }
   expect(elevationsFtByNode.size).toBe(MAX_NODE_COUNT);
   expect(elevationsFtByNode.has(FIRST_KEY)).toBe(false);
