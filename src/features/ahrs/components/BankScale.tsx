@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { HORIZON_COLORS } from '../../../shared/theme/horizonColors';
 import { useTheme } from '../../../shared/theme/theme';
 import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../utils/horizonGeometry';
 
 const MAX_BANK_DEG = 60;
+const LINE_WIDTH = 2;
 const TICK_BANKS_DEG = [10, 20, 30, 45, 60].flatMap(bankDeg => [
   -bankDeg,
   bankDeg,
@@ -21,22 +23,21 @@ function formatPoint(bankDeg: number, radius: number): string {
 }
 
 function Scale({ geometry: { bankRadius } }: { geometry: HorizonGeometry }) {
-  const { colors } = useTheme();
+  const { colors, palette } = useTheme();
   const extent = bankRadius + BANK_TICK_LENGTH;
-  const arc = `M${formatPoint(
-    -MAX_BANK_DEG,
-    bankRadius,
-  )}A${bankRadius},${bankRadius} 0 0 1 ${formatPoint(
-    MAX_BANK_DEG,
-    bankRadius,
-  )}`;
+  const arcStart = formatPoint(-MAX_BANK_DEG, bankRadius);
+  const arcEnd = formatPoint(MAX_BANK_DEG, bankRadius);
+  const arc = `M${arcStart}A${bankRadius},${bankRadius} 0 0 1 ${arcEnd}`;
   const ticks = TICK_BANKS_DEG.map(bankDeg => {
     const length = BANK_TICK_LENGTH * (bankDeg % 30 === 0 ? 1 : 0.55);
-    return `M${formatPoint(bankDeg, bankRadius)}L${formatPoint(
-      bankDeg,
-      bankRadius + length,
-    )}`;
+    const tickEnd = formatPoint(bankDeg, bankRadius + length);
+    return `M${formatPoint(bankDeg, bankRadius)}L${tickEnd}`;
   });
+  const marks = {
+    d: arc + ticks.join(''),
+    fill: 'none',
+    strokeLinecap: 'round',
+  } as const;
   return (
     <Svg
       width={2 * extent}
@@ -45,12 +46,11 @@ function Scale({ geometry: { bankRadius } }: { geometry: HorizonGeometry }) {
       style={[styles.scale, { marginLeft: -extent, marginTop: -extent }]}
     >
       <Path
-        d={arc + ticks.join('')}
-        fill="none"
-        stroke={colors.text}
-        strokeWidth={2}
-        strokeLinecap="round"
+        {...marks}
+        stroke={HORIZON_COLORS[palette].casing}
+        strokeWidth={LINE_WIDTH + 2}
       />
+      <Path {...marks} stroke={colors.text} strokeWidth={LINE_WIDTH} />
       <Path d={`M0,${-bankRadius}l-9,-14h18Z`} fill={colors.text} />
     </Svg>
   );

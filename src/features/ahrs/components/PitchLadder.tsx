@@ -9,7 +9,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { HORIZON_COLORS } from '../../../shared/theme/horizonColors';
-import { SPACING } from '../../../shared/theme/metrics';
+import { RADII, SPACING } from '../../../shared/theme/metrics';
 import { BOTTOM_INSET, type HorizonGeometry } from '../utils/horizonGeometry';
 
 const STEP_DEG = 2.5;
@@ -33,9 +33,11 @@ function Rung({ pitchDeg, dpPerDeg }: { pitchDeg: number; dpPerDeg: number }) {
   const isMajor = pitchDeg % 10 === 0;
   const widthDeg = isMajor ? 11 : pitchDeg % 5 === 0 ? 6 : 3;
   const label = isMajor && (
-    <AppText variant="chip" weight="heavy" style={styles.label}>
-      {Math.abs(pitchDeg)}
-    </AppText>
+    <View style={styles.label}>
+      <AppText variant="chip" weight="heavy">
+        {Math.abs(pitchDeg)}
+      </AppText>
+    </View>
   );
   return (
     <View
@@ -49,7 +51,9 @@ function Rung({ pitchDeg, dpPerDeg }: { pitchDeg: number; dpPerDeg: number }) {
           size="large"
         />
       ) : (
-        <View style={[styles.rung, { width: widthDeg * dpPerDeg }]} />
+        <View style={styles.casing}>
+          <View style={[styles.rung, { width: widthDeg * dpPerDeg }]} />
+        </View>
       )}
       {label}
     </View>
@@ -110,10 +114,14 @@ const useStyles = createStyles(({ colors, palette }) => ({
     gap: SPACING.xs,
   },
   rung: { height: 2, borderRadius: 1, backgroundColor: colors.text },
+  casing: {
+    padding: 1,
+    borderRadius: 2,
+    backgroundColor: HORIZON_COLORS[palette].casing,
+  },
   label: {
-    paddingHorizontal: 2,
-    textShadowColor: HORIZON_COLORS[palette].outline,
-    textShadowOffset: { width: 0, height: 0.5 },
-    textShadowRadius: 3,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.full,
+    backgroundColor: HORIZON_COLORS[palette].casing,
   },
 }));
