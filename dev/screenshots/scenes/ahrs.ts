@@ -62,6 +62,7 @@ export const SCENES: Record<string, Scene> = {
   }),
   'ahrs-roll-failed': showAttitude({ attitude: { rollDeg: null } }),
   'ahrs-no-data': showAttitude({ attitude: null }),
+  'ahrs-no-track': showAttitude({ ownShip: { ...CRUISE, altFt: 25, gsKt: 0, trackDeg: null } }),
   'ahrs-no-region': showAttitude({ bbox: null }),
   'ahrs-region-edge': showAttitude({ bbox: [-122.6, 37.49, -122, 37.9] }),
   'ahrs-alert': showAttitude({ attitude: { pitchDeg: -2, rollDeg: -25 }, targets: [SCENE_TARGETS.caution] }),

@@ -6,7 +6,6 @@ import { useLayout } from '../../../shared/hooks/useLayout';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { clampNumber } from '../../../shared/utils/math';
-import { useAttitudeStore } from '../../../store/attitudeStore';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useReceiverStore } from '../../../store/receiverStore';
 import { LoggingChip } from '../../hud/components/LoggingChip';
@@ -16,6 +15,7 @@ import { useTerrain } from '../../terrain/hooks/useTerrain';
 import type { ElevationCache } from '../../terrain/services/elevationCache';
 import { AlertBanner } from '../../traffic/components/AlertBanner';
 import { getBannerHeight } from '../../traffic/components/BannerFrame';
+import { useAttitude } from '../hooks/useAttitude';
 import { getOrientation } from '../utils/attitudeFields';
 import { AttitudeReadouts } from './AttitudeReadouts';
 import { DirectionTape } from './DirectionTape';
@@ -45,7 +45,7 @@ function StatusChips({ hasHorizon }: { hasHorizon: boolean }) {
 export function Instruments({ cache }: { cache: ElevationCache }) {
   const bannerHeight = getBannerHeight(useTheme());
   const { height, isLandscape } = useLayout();
-  const attitude = useFocusedStore(useAttitudeStore, state => state.attitude);
+  const attitude = useAttitude();
   const terrain = useTerrain(cache);
 
   const banner = (

@@ -21,6 +21,9 @@ export interface AttitudeService extends Service {
   events: EventEmitter<AttitudeEvents>;
   /** Null once every field has expired. */
   getAttitude(nowMs: number): Attitude | null;
+  getNextExpiryMs(nowMs: number): number | null;
+  /** Updates the store, as each tick does. */
+  publishAttitude(nowMs: number): void;
 }
 
 export function startAttitudeService({
@@ -31,7 +34,7 @@ export function startAttitudeService({
   receiver: ReceiverService;
 }): AttitudeService {
   const events = new IsolatedEmitter<AttitudeEvents>();
-  const { addMessage, getAttitude } = createAttitudeMerger();
+  const { addMessage, getAttitude, getNextExpiryMs } = createAttitudeMerger();
 
   function handleMessage(message: AttitudeMessage, nowMs: number) {
     addMessage(message, nowMs);
@@ -41,14 +44,18 @@ export function startAttitudeService({
     }
   }
 
+  function publishAttitude(nowMs: number) {
+    publishChanges(useAttitudeStore, { attitude: getAttitude(nowMs) });
+  }
+
   receiver.events.on('attitude', handleMessage);
-  const unsubscribeTick = ticker.onTick(nowMs =>
-    publishChanges(useAttitudeStore, { attitude: getAttitude(nowMs) }),
-  );
+  const unsubscribeTick = ticker.onTick(publishAttitude);
 
   return {
     events,
     getAttitude,
+    getNextExpiryMs,
+    publishAttitude,
     stopService() {
       receiver.events.off('attitude', handleMessage);
       unsubscribeTick();

@@ -53,5 +53,13 @@ export function createAttitudeMerger() {
     };
   }
 
-  return { addMessage, getAttitude };
+  /** The earliest time after `nowMs` at which a field expires; null with no valid field. */
+  function getNextExpiryMs(nowMs: number): number | null {
+    const expiryTimesMs = Object.values(readings)
+      .map(({ receivedMs }) => receivedMs + ATTITUDE_TIMEOUT_MS)
+      .filter(expiryMs => expiryMs > nowMs);
+    return expiryTimesMs.length > 0 ? Math.min(...expiryTimesMs) : null;
+  }
+
+  return { addMessage, getAttitude, getNextExpiryMs };
 }

@@ -1,4 +1,3 @@
-import { computeTurnDeg } from '../../../shared/utils/angles';
 import { clampNumber } from '../../../shared/utils/math';
 import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
 
@@ -46,24 +45,6 @@ export function computeHorizonGeometry(
     bankRadius,
     coverRadius: Math.hypot(width / 2, Math.max(centerY, height - centerY)),
   };
-}
-
-export interface Orientation {
-  pitchDeg: number;
-  rollDeg: number;
-}
-
-/** Receivers may report pitch up to ±180°. Beyond the vertical, that is a lesser pitch with the roll reversed. */
-export function normalizeOrientation({
-  pitchDeg,
-  rollDeg,
-}: Orientation): Orientation {
-  return Math.abs(pitchDeg) <= 90
-    ? { pitchDeg, rollDeg }
-    : {
-        pitchDeg: Math.sign(pitchDeg) * 180 - pitchDeg,
-        rollDeg: computeTurnDeg(180, rollDeg),
-      };
 }
 
 /**

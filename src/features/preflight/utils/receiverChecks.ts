@@ -4,6 +4,7 @@ import type { Attitude } from '../../../store/attitudeStore';
 import type { OwnShip } from '../../../store/ownShipStore';
 import type { ReceiverProfile } from '../../../store/receiverStore';
 import type { TrafficState } from '../../../store/trafficStore';
+import { getOrientation } from '../../ahrs/utils/attitudeFields';
 import type { CheckResult } from './check';
 
 const DISCARD_REASONS = ['ownIdentity', 'ownPosition', 'noPosition'] as const;
@@ -120,7 +121,7 @@ export function checkAttitude(
   if (!isReceiving) {
     return buildNoDataResult();
   }
-  if (!attitude || attitude.pitchDeg === null || attitude.rollDeg === null) {
+  if (getOrientation(attitude) === null) {
     return {
       status: 'neutral',
       value: i18n.t('receiver.ahrs.none'),
