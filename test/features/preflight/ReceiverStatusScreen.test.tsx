@@ -10,7 +10,7 @@ import {
   encodeTrafficReport,
 } from '../../../dev/simulator/gdl90';
 import { encodeTextUplinkFrames } from '../../../dev/simulator/weather/encodeUplink';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import {
   createTestPlatform,
   flushPromises,
@@ -40,6 +40,23 @@ function createPlatformWithPermission(permission) {
   platform.permissions.locationPermission = permission;
   return platform;
 }
+
+test('opens from the last onboarding step and returns to it', async () => {
+  await renderApp({
+    settings: null,
+    platform: createPlatformWithPermission('denied'),
+  });
+  await pressControl('I understand and accept');
+  await fillField('Tail number', 'N123AB');
+  await pressControl('Continue');
+  await pressControl('Allow location');
+
+  await pressControl(/^Receiver status/);
+  expect(screen.getByRole('heading', { name: 'Receiver status' })).toBeTruthy();
+
+  await pressControl('Back');
+  expect(screen.getByLabelText('Open the radar')).toBeTruthy();
+});
 
 test('a working receiver completes every step and check', async () => {
   const { sendRepeatedly } = await openStatusScreen();

@@ -5,7 +5,7 @@ import { MessageId } from './messageFormats';
 
 const ACTIVITY_WINDOW_MS = 10_000;
 
-/** What a Stratux withholds from a client that it takes to be asleep. */
+/** The messages that a Stratux withholds from a client in its sleep mode. */
 const DATA_MESSAGE_IDS = [
   MessageId.uplink,
   MessageId.ownShipReport,
