@@ -62,6 +62,16 @@ export const SCENES: Record<string, Scene> = {
       await openWeather(context, frames);
     },
   },
+  'weather-cautions': {
+    async runSteps(context) {
+      const frames = encodeTextUplinkFrames([
+        'METAR KSQL 101755Z AUTO 28007KT 10SM 14/ A3004=',
+        'TAF KHAF 101720Z 1018/1118 27010KT P6SM SCT020 TEMPO 1018/1020 2SM BR=',
+        'METAR KSFO 101915Z AUTO 00000KT 10SM CLR 14/09 A3004=',
+      ]);
+      await openWeather(context, frames);
+    },
+  },
   'weather-no-match': {
     async runSteps(context) {
       await openWeather(context);

@@ -49,6 +49,7 @@ test('shows the station, raw text, reception time, age and decoded conditions', 
     /^METAR · 8\.\d NM · received \d\d:\d\d$/,
     '7 min old',
     'MVFR',
+    'Wind (true)',
     '290° 15 kt',
     '10 SM',
     '2,200 ft',
@@ -56,6 +57,28 @@ test('shows the station, raw text, reception time, age and decoded conditions', 
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('the accessibility label of a row includes the category', async () => {
+  await openWeather(encodeTextUplinkFrames([METAR]));
+  expect(
+    screen.getByLabelText('KSFO METAR, MVFR, 7 min old'),
+  ).toBeOnTheScreen();
+});
+
+test('warns that the category of a report with no sky group may be worse', async () => {
+  await openWeather(encodeTextUplinkFrames([METAR.replace(' BKN022', '')]));
+  expect(screen.getByText(/^Ceiling unknown/)).toBeOnTheScreen();
+});
+
+test('labels a TAF row as a forecast and names a worse period in progress', async () => {
+  await openWeather(
+    encodeTextUplinkFrames([
+      'TAF KSFO 101720Z 1018/1118 P6SM SKC TEMPO 1018/1020 2SM BR=',
+    ]),
+  );
+  expect(screen.getByText('Forecast')).toBeOnTheScreen();
+  expect(screen.getByText(/^IFR possible now/)).toBeOnTheScreen();
 });
 
 test('marks a report as old when its age passes the limit', async () => {

@@ -1,4 +1,7 @@
-import { computeFlightCategory } from '../../../src/features/weather/utils/conditions';
+import {
+  computeFlightCategory,
+  findMissingElement,
+} from '../../../src/features/weather/utils/conditions';
 import { decodeMetar } from '../../../src/features/weather/utils/decodeMetar';
 import {
   formatAirData,
@@ -35,6 +38,10 @@ test.each([
   ['1/16SM CLR', 'LIFR'],
   ['1 \n     1/2SM CLR', 'IFR'],
   ['4800 HZ SKC', 'MVFR'],
+  ['11/2SM BR CLR', 'IFR'],
+  ['21/4SM BR CLR', 'IFR'],
+  ['10 SM CLR', 'VFR'],
+  ['10SM BKN/// OVC008', 'IFR'],
   ['CAVOK', 'VFR'],
   ['10SM CLR RMK OVC002 1/2SM', 'VFR'],
 ])('the flight category of %j is %s', (groups, expectedCategory) => {
@@ -67,11 +74,44 @@ test.each([
 test.each([
   ['SCT010 BKN022 OVC040', '2,200 ft'],
   ['CLR', 'None'],
+  ['BKN008CB', '800 ft'],
+  ['BKN004///', '400 ft'],
+  ['BKN040 OVC///', '4,000 ft'],
   ['BKN///', UNKNOWN_VALUE],
+  ['BKN/// OVC050', UNKNOWN_VALUE],
+  ['SCT004 VV///', UNKNOWN_VALUE],
+  ['FEW002 OVC04', UNKNOWN_VALUE],
+  ['FEW002 OVC0400', UNKNOWN_VALUE],
   ['10SM', UNKNOWN_VALUE],
 ])('the ceiling of %s is shown as "%s"', (groups, expectedText) => {
   expect(formatCeiling(decodeGroups(groups).ceilingFt)).toBe(expectedText);
 });
+
+test.each([
+  ['10SM', 'ceiling'],
+  ['BKN029', 'visibility'],
+  ['10SM CLR', null],
+  ['1/2SM', null],
+  ['29015KT', null],
+])(
+  'the missing element that could lower the category of %s is %s',
+  (groups, expectedElement) => {
+    expect(findMissingElement(decodeGroups(groups))).toBe(expectedElement);
+  },
+);
+
+test.each([
+  ['05/', 5],
+  ['M07/', -7],
+  ['11///', 11],
+])(
+  'reads the temperature of %s, which has no dew point',
+  (group, temperatureC) => {
+    expect(
+      decodeMetar(`METAR KSFO 101756Z 10SM CLR ${group} A3021=`),
+    ).toMatchObject({ temperatureC, dewPointC: null });
+  },
+);
 
 test('weather codes are shown as words', () => {
   expect(formatPhenomena(decodeGroups('-SHRA FZFG +TSGR'))).toBe(

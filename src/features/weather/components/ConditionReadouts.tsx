@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Readout } from '../../../shared/components/Readout';
 import { SPACING } from '../../../shared/theme/metrics';
-import type { Conditions } from '../utils/conditions';
+import { findMissingElement, type Conditions } from '../utils/conditions';
 import type { Observation } from '../utils/decodeMetar';
 import {
   formatAirData,
@@ -22,6 +22,7 @@ export function ConditionReadouts({ conditions }: ConditionReadoutsProps) {
   const { t } = useTranslation();
   const phenomena = formatPhenomena(conditions);
   const airData = 'temperatureC' in conditions ? formatAirData(conditions) : '';
+  const missingElement = findMissingElement(conditions);
   return (
     <View style={styles.column}>
       <View style={styles.row}>
@@ -35,6 +36,7 @@ export function ConditionReadouts({ conditions }: ConditionReadoutsProps) {
           variant="body"
           label={t('weather.visibility.label')}
           value={formatVisibility(conditions.visibility)}
+          style={styles.visibility}
         />
         <Readout
           variant="body"
@@ -43,6 +45,11 @@ export function ConditionReadouts({ conditions }: ConditionReadoutsProps) {
           style={styles.ceiling}
         />
       </View>
+      {missingElement !== null && (
+        <AppText variant="caption" tone="caution">
+          {t(`weather.${missingElement}.missing`)}
+        </AppText>
+      )}
       {phenomena !== '' && <AppText weight="bold">{phenomena}</AppText>}
       {airData !== '' && <AppText variant="caption">{airData}</AppText>}
     </View>
@@ -60,5 +67,6 @@ const styles = StyleSheet.create({
   },
   // The minimum widths align the columns of neighbouring cards.
   wind: { minWidth: '38%' },
+  visibility: { minWidth: '22%' },
   ceiling: { minWidth: '25%' },
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,6 @@ import { Card } from '../../../shared/components/Card';
 import { Divider } from '../../../shared/components/Divider';
 import { SPACING } from '../../../shared/theme/metrics';
 import type { DatedReport } from '../../../store/weatherStore';
-import { computeFlightCategory } from '../utils/conditions';
 import {
   formatAge,
   formatLocalTime,
@@ -16,12 +15,14 @@ import {
   joinDetails,
 } from '../utils/formatReport';
 import { computeAgeMs, isReportCurrent } from '../utils/reportAge';
-import { summarizeReport } from '../utils/summarizeReport';
+import type { ReportSummary } from '../utils/summarizeReport';
 import { CategoryBadge } from './CategoryBadge';
-import { ConditionReadouts } from './ConditionReadouts';
+import { SummaryReadouts } from './SummaryReadouts';
 
 interface ReportCardProps {
   report: DatedReport;
+  /** Null if the report cannot be decoded. */
+  summary: ReportSummary | null;
   nowEpochMs: number;
   stationName?: string | null;
   distanceNm?: number | null;
@@ -31,16 +32,13 @@ interface ReportCardProps {
 
 export function ReportCard({
   report,
+  summary,
   nowEpochMs,
   stationName = null,
   distanceNm = null,
   children,
 }: ReportCardProps) {
   const { t } = useTranslation();
-  const summary = useMemo(
-    () => summarizeReport(report, nowEpochMs),
-    [report, nowEpochMs],
-  );
   const ageMs = computeAgeMs(report, nowEpochMs);
   const isCurrent = isReportCurrent(report, nowEpochMs);
 
@@ -82,17 +80,9 @@ export function ReportCard({
         </AppText>
       )}
       {summary ? (
-        children ?? <ConditionReadouts conditions={summary.conditions} />
+        children ?? <SummaryReadouts kind={report.kind} summary={summary} />
       ) : (
         <AppText variant="caption">{t('weather.undecoded')}</AppText>
-      )}
-      {summary?.deterioration && !children && (
-        <AppText variant="caption" weight="heavy">
-          {t('weather.forecast.deterioration', {
-            category: computeFlightCategory(summary.deterioration.conditions),
-            time: formatLocalTime(summary.deterioration.endsAt),
-          })}
-        </AppText>
       )}
       <Divider />
       <AppText variant="mono" tone="textSecondary">

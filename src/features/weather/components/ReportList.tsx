@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { Touchable } from '../../../shared/components/Touchable';
 import { SPACING } from '../../../shared/theme/metrics';
+import { computeFlightCategory } from '../utils/conditions';
 import { formatAge } from '../utils/formatReport';
 import { computeAgeMs } from '../utils/reportAge';
 import type { ReportRow } from '../utils/reportRows';
+import { summarizeReport } from '../utils/summarizeReport';
 import { ReportCard } from './ReportCard';
 
 /** At the top, a new nearest station is shown; further down, the visible rows stay in place. */
@@ -17,15 +19,21 @@ type ReportButtonProps = Omit<ReportRow, 'key'> & { nowEpochMs: number };
 
 const ReportButton = memo((props: ReportButtonProps) => {
   const navigation = useNavigation();
-  const { station, kind } = props.report;
-  const age = formatAge(computeAgeMs(props.report, props.nowEpochMs));
+  const { report, nowEpochMs } = props;
+  const { station, kind } = report;
+  const summary = summarizeReport(report, nowEpochMs);
+  const labelParts = [
+    `${station} ${kind}`,
+    summary && computeFlightCategory(summary.conditions),
+    formatAge(computeAgeMs(report, nowEpochMs)),
+  ];
   return (
     <Touchable
-      label={`${station} ${kind}, ${age}`}
+      label={labelParts.filter(Boolean).join(', ')}
       style={styles.row}
       onPress={() => navigation.navigate('WeatherStation', { station })}
     >
-      <ReportCard {...props} />
+      <ReportCard {...props} summary={summary} />
     </Touchable>
   );
 });

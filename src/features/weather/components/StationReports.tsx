@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import type { DatedReport } from '../../../store/weatherStore';
 import { compareNewestFirst } from '../utils/reportOrder';
+import { summarizeReport } from '../utils/summarizeReport';
 import { EarlierReports } from './EarlierReports';
 import { ForecastPeriods } from './ForecastPeriods';
 import { ReportCard } from './ReportCard';
@@ -24,13 +25,21 @@ export function StationReports({ reports, nowEpochMs }: StationReportsProps) {
       {metar && (
         <>
           <SectionHeading title={t('weather.station.latest')} />
-          <ReportCard report={metar} nowEpochMs={nowEpochMs} />
+          <ReportCard
+            report={metar}
+            summary={summarizeReport(metar, nowEpochMs)}
+            nowEpochMs={nowEpochMs}
+          />
         </>
       )}
       {taf && (
         <>
           <SectionHeading title={t('weather.station.forecast')} />
-          <ReportCard report={taf} nowEpochMs={nowEpochMs}>
+          <ReportCard
+            report={taf}
+            summary={summarizeReport(taf, nowEpochMs)}
+            nowEpochMs={nowEpochMs}
+          >
             <ForecastPeriods report={taf} nowEpochMs={nowEpochMs} />
           </ReportCard>
         </>

@@ -27,6 +27,8 @@ const FLIGHT_CATEGORIES = ['VFR', 'MVFR', 'IFR', 'LIFR'] as const;
 
 type FlightCategory = (typeof FLIGHT_CATEGORIES)[number];
 
+export const MAX_MVFR_CEILING_FT = 3000;
+
 /** Less than the smallest reported step, so that "below 1 SM" falls under the 1 SM limit. */
 const BOUND_OFFSET_SM = 0.01;
 
@@ -54,7 +56,21 @@ export function computeFlightCategory(
   if (ceilingFt < 1000 || visibilitySm < 3) {
     return 'IFR';
   }
-  return ceilingFt <= 3000 || visibilitySm <= 5 ? 'MVFR' : 'VFR';
+  return ceilingFt <= MAX_MVFR_CEILING_FT || visibilitySm <= 5 ? 'MVFR' : 'VFR';
+}
+
+/** The unreported element that could make the flight category worse, if there is one. */
+export function findMissingElement(
+  conditions: Conditions,
+): 'ceiling' | 'visibility' | null {
+  const category = computeFlightCategory(conditions);
+  if (category === null || category === 'LIFR') {
+    return null;
+  }
+  if (conditions.ceilingFt === null) {
+    return 'ceiling';
+  }
+  return conditions.visibility === null ? 'visibility' : null;
 }
 
 /** Higher for a worse flight category; -1 with none. */

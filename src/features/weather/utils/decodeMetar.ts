@@ -13,16 +13,21 @@ export interface Observation extends Conditions {
 /** The parser requires a station and a time; `parseReportHeader` reads the real ones. */
 const PLACEHOLDER_HEADER = 'ZZZZ 010000Z';
 
+/** The parser drops a temperature that has no dew point, such as "05/". */
+function readLoneTemperatureC(body: string): number | null {
+  const match = /(?:^| )(M?\d\d)\/(?:M|\/\/)?(?= |$)/.exec(body);
+  return match && Number(match[1].replace('M', '-'));
+}
+
 /** Returns null if the parser rejects `rawText` or finds no element in it. */
 export function decodeMetar(rawText: string): Observation | null {
   try {
-    const metar = parseMetar(
-      `${PLACEHOLDER_HEADER} ${prepareReportBody(rawText)}`,
-    );
+    const body = prepareReportBody(rawText);
+    const metar = parseMetar(`${PLACEHOLDER_HEADER} ${body}`);
     const { altimeter } = metar;
     const observation = {
       ...readConditions(metar),
-      temperatureC: metar.temperature ?? null,
+      temperatureC: metar.temperature ?? readLoneTemperatureC(body),
       dewPointC: metar.dewPoint ?? null,
       altimeterInHg: altimeter
         ? altimeter.value / (altimeter.unit === 'hPa' ? HPA_PER_INHG : 1)

@@ -5,7 +5,12 @@ import type {
 } from 'metar-taf-parser';
 
 import { KT_PER_METER_PER_SECOND } from '../../../shared/utils/units';
-import type { Conditions, Visibility, Wind } from './conditions';
+import {
+  MAX_MVFR_CEILING_FT,
+  type Conditions,
+  type Visibility,
+  type Wind,
+} from './conditions';
 import { extractReportBody } from './parseReportHeader';
 
 /** US reports in metres count 1,600 to the mile: "4800" is 3 SM, not 2.98. */
@@ -25,6 +30,11 @@ const BODY_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // It drops a cloud height of zero and sixteenths of a mile.
   [/\b(BKN|OVC)000\w*/g, 'VV000'],
   [/\bM?[135]\/16SM\b/g, 'M1/2SM'],
+  // It drops a ceiling whose height is not three digits, as if the sky had none.
+  [/\b(BKN|OVC|VV)(?!\d{3}(?!\d))\S*/g, 'BKN///'],
+  // Typed by hand, "11/2SM" would be 5.5 SM and "10 SM" would be 0 SM.
+  [/\b([12])([1357]\/[248]SM)\b/g, '$1 $2'],
+  [/(\d) SM\b/g, '$1SM'],
 ];
 
 /** The groups of `rawText` after its header, in a form that the parser reads correctly. */
@@ -63,7 +73,12 @@ function readCeilingFt(parsed: IAbstractWeatherContainer): number | null {
     return parsed.clouds.length > 0 || parsed.cavok ? Infinity : null;
   }
   const knownHeightsFt = heightsFt.filter(height => height !== undefined);
-  return knownHeightsFt.length > 0 ? Math.min(...knownHeightsFt) : null;
+  const lowestFt = Math.min(...knownHeightsFt);
+  // Layers are listed upward, so a first one with no height leaves the ceiling unknown.
+  // A low layer above it is kept, because it still limits the category.
+  return heightsFt[0] === undefined && lowestFt > MAX_MVFR_CEILING_FT
+    ? null
+    : lowestFt;
 }
 
 /** Converts a parsed METAR or TAF period to the units of the app. */

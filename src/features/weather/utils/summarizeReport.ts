@@ -8,7 +8,7 @@ import {
   type ForecastPeriod,
 } from './decodeTaf';
 
-interface ReportSummary {
+export interface ReportSummary {
   /** The observed conditions, or those forecast to prevail. */
   conditions: Conditions | Observation;
   /** A worse forecast period that is in progress. */

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../shared/components/AppText';
+import type { ReportKind } from '../../../store/weatherStore';
+import { computeFlightCategory } from '../utils/conditions';
+import { formatLocalTime } from '../utils/formatReport';
+import type { ReportSummary } from '../utils/summarizeReport';
+import { ConditionReadouts } from './ConditionReadouts';
+
+interface SummaryReadoutsProps {
+  kind: ReportKind;
+  summary: ReportSummary;
+}
+
+/** A forecast is labelled, so that it is not taken for an observation. */
+export function SummaryReadouts({ kind, summary }: SummaryReadoutsProps) {
+  const { t } = useTranslation();
+  const { conditions, deterioration } = summary;
+  return (
+    <>
+      {kind === 'TAF' && (
+        <AppText variant="label" tone="accent">
+          {t('weather.forecast.label')}
+        </AppText>
+      )}
+      <ConditionReadouts conditions={conditions} />
+      {deterioration && (
+        <AppText variant="caption" weight="heavy" tone="caution">
+          {t('weather.forecast.deterioration', {
+            category: computeFlightCategory(deterioration.conditions),
+            time: formatLocalTime(deterioration.endsAt),
+          })}
+        </AppText>
+      )}
+    </>
+  );
+}
