@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import { TROPOPAUSE_FT } from '../../../src/features/calculator/utils/atmosphere';
 import { CALCULATOR_FACTORIES } from '../../../src/features/calculator/utils/calculators';
+import { parseNumberText } from '../../../src/shared/utils/parseNumberText';
 import { useCalculatorStore } from '../../../src/store/calculatorStore';
 
 const SELECTION = useCalculatorStore.getInitialState();
@@ -27,6 +29,16 @@ test.each([
   ['fuel', ['8,5', '2:00', ''], ['17.0', '– –'], /No allowance/],
   ['fuel', ['9', '', '40'], ['– –', '4:26'], /No allowance/],
   ['fuel', ['8', '2:30', '40'], ['20.0', '5:00'], /20.0 gal \(2:30\)/],
+  ['fuel', ['8.5', '2:30', '40'], ['21.3', '4:42'], /18.7 gal \(2:12\)/],
+  [
+    'fuel',
+    ['8.2', '1:00', '12.3'],
+    ['8.2', '1:30'],
+    /^Reserve.*4.1 gal \(0:30\)/,
+  ],
+  ['fuel', ['10', '1:00', '14.9'], ['10.0', '1:29'], /^Low reserve.*\(0:29\)/],
+  ['fuel', ['8.2', '3:00', '24.6'], ['24.6', '3:00'], /^Low reserve.* 0.0 gal/],
+  ['fuel', ['10', '1:00', '9.97'], ['10.0', '0:59'], /0.1 gal short/],
   ['fuel', ['8', '2:30', '18'], ['20.0', '2:15'], /2.0 gal short/],
   [
     'wind',
@@ -49,7 +61,7 @@ test.each([
   ],
   ['density', ['5,883', '30.10', ''], ['– –', '5,718'], /^Enter/],
   ['density', ['0', '', '-20'], ['−4,494', '0'], /taken as/],
-  ['density', ['8000', '2992', '18'], ['– –', '– –'], /^Correct the value/],
+  ['density', ['8000', '2992', '18'], ['– –', '– –'], /^Finish or correct/],
   ['crosswind', ['03', '060', '20'], ['10', '17'], /^From the right$/],
   [
     'crosswind',
@@ -61,7 +73,7 @@ test.each([
     'crosswind',
     ['17', '140', '25', '20'],
     ['– –', '– –'],
-    /^Correct the value/,
+    /^Finish or correct/,
   ],
   ['airspeed', ['110', '8,000', '18'], ['128', '0.19'], /^ISA \+19 °C/],
   ['conversion', ['100'], ['115.08', '185.20'], /^From 100 NM$/],
@@ -75,6 +87,22 @@ test('a wind from behind is labelled as a tailwind', () => {
   expect(solveTexts('crosswind', ['09', '270', '10']).answers[1]).toMatchObject(
     { label: 'Tailwind', value: '10' },
   );
+});
+
+test('the wind direction for a runway is labelled as magnetic', () => {
+  const { fields } = CALCULATOR_FACTORIES.crosswind(SELECTION);
+  expect(fields.windFromDeg.unit).toBe('°M');
+});
+
+test('the highest valid density altitude is below the tropopause', () => {
+  const { fields } = CALCULATOR_FACTORIES.density(SELECTION);
+  const limits = [
+    fields.elevationFt.max,
+    fields.altimeter.min,
+    fields.temperature.max,
+  ];
+  const [densityAltitude] = solveTexts('density', limits.map(String)).values;
+  expect(parseNumberText(densityAltitude)).toBeLessThan(TROPOPAUSE_FT);
 });
 
 test('density altitude takes hectopascals and Fahrenheit', () => {

@@ -69,8 +69,8 @@ test.each([
   ['feet', '10.000', 'Write 10000 or 10, whichever you mean.'],
   ['gallons', '1,250', 'Write 1250 or 1.25, whichever you mean.'],
   ['runway', '9.5', 'Enter a whole number from 1 to 36.'],
-  ['time', '1:75', /up to 24 h/],
-  ['time', '1:3', /up to 24 h/],
+  ['time', '1:75', /up to 24:00/],
+  ['time', '1:3', /up to 24:00/],
   ['time', '0:00', /above 0/],
 ])('a %s field rejects "%s"', (fieldName, text, expectedMessage) => {
   expect(parseText(fieldName, text).error.issues[0].message).toMatch(

@@ -17,7 +17,10 @@ import { NumberField } from './NumberField';
 import { PinnedResult } from './PinnedResult';
 import { ResultCard } from './ResultCard';
 
-const LARGE_ANSWER_NAMES: CalculatorName[] = ['wind', 'crosswind', 'airspeed'];
+const PHONE_DRAWING_HEIGHT = 76;
+const TABLET_DRAWING_HEIGHT = 220;
+/** Their answers have at most four characters, which fit a phone in large type. */
+const SHORT_ANSWER_NAMES: CalculatorName[] = ['wind', 'crosswind', 'airspeed'];
 
 export function CalculatorForm({ name }: { name: CalculatorName }) {
   const { t } = useTranslation();
@@ -33,18 +36,25 @@ export function CalculatorForm({ name }: { name: CalculatorName }) {
     calculator,
   );
   const hasColumns = isLandscape && isWide;
+  const isPortraitTablet = !isLandscape && isWide;
+  const drawingHeight = isPortraitTablet
+    ? TABLET_DRAWING_HEIGHT
+    : PHONE_DRAWING_HEIGHT;
 
   return (
     <>
       <ScrollContent>
-        {name === 'conversion' && <QuantityChips />}
+        {name === 'conversion' && (
+          <QuantityChips isWrapped={isPortraitTablet} />
+        )}
         <View style={[styles.stack, hasColumns && styles.columns]}>
           <View style={hasColumns && styles.column}>
             <ResultCard
               solution={solution}
-              hasDiagram={name === 'wind'}
+              drawingHeight={name === 'wind' ? drawingHeight : null}
               hasLargeAnswers={
-                !isLandscape && LARGE_ANSWER_NAMES.includes(name)
+                isPortraitTablet ||
+                (!isLandscape && SHORT_ANSWER_NAMES.includes(name))
               }
             />
           </View>

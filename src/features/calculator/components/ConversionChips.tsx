@@ -16,20 +16,24 @@ function selectConversion(quantity: Quantity, unitIndex = 0) {
   useCalculatorStore.setState({ conversion: { quantity, unitIndex } });
 }
 
-export function QuantityChips() {
+/** The chips wrap where there is room for several lines, and scroll elsewhere. */
+export function QuantityChips({ isWrapped }: { isWrapped: boolean }) {
   const { t } = useTranslation();
   const selected = useCalculatorStore(state => state.conversion.quantity);
-  return (
+  const chipProps = {
+    label: t('calculator.conversion.quantity'),
+    choices: QUANTITIES.map(value => ({
+      value,
+      label: t(`calculator.conversion.quantities.${value}`),
+    })),
+    value: selected,
+    onChange: (quantity: Quantity) => selectConversion(quantity),
+  };
+  return isWrapped ? (
+    <ChoiceChips {...chipProps} />
+  ) : (
     <View style={styles.edgeToEdge}>
-      <ScrollingChips
-        label={t('calculator.conversion.quantity')}
-        choices={QUANTITIES.map(value => ({
-          value,
-          label: t(`calculator.conversion.quantities.${value}`),
-        }))}
-        value={selected}
-        onChange={quantity => selectConversion(quantity)}
-      />
+      <ScrollingChips {...chipProps} />
     </View>
   );
 }

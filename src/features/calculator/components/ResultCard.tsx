@@ -6,25 +6,29 @@ import { Readout } from '../../../shared/components/Readout';
 import { getTint } from '../../../shared/theme/colors';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { SPACING } from '../../../shared/theme/metrics';
+import { useTheme } from '../../../shared/theme/theme';
 import type { Solution } from '../utils/calculator';
 import { WindTriangleDiagram } from './WindTriangleDiagram';
 
-const DRAWING_HEIGHT = 76;
+/** Labels above and below the drawing, and the note. */
+const DIAGRAM_LINE_COUNT = 3;
 
 interface ResultCardProps {
   solution: Solution;
-  hasDiagram: boolean;
-  /** For answers of up to four characters. */
+  /** Null for a calculator with no diagram. */
+  drawingHeight: number | null;
   hasLargeAnswers: boolean;
 }
 
 /** Reserves room for the note and the diagram, so that the fields below do not move during typing. */
 export function ResultCard({
   solution,
-  hasDiagram,
+  drawingHeight,
   hasLargeAnswers,
 }: ResultCardProps) {
   const styles = useStyles();
+  const { typography } = useTheme();
+  const textHeight = DIAGRAM_LINE_COUNT * typography.caption.lineHeight;
   const { answers, note, isWarning, diagram } = solution;
   return (
     <Card
@@ -42,13 +46,20 @@ export function ResultCard({
           />
         ))}
       </View>
-      <View style={hasDiagram ? styles.diagramArea : styles.noteArea}>
+      <View
+        style={[
+          styles.noteArea,
+          drawingHeight !== null && {
+            height: drawingHeight + textHeight + SPACING.sm,
+          },
+        ]}
+      >
         {diagram && <WindTriangleDiagram diagram={diagram} />}
         <AppText
           aria-live="polite"
           variant="caption"
           tone={isWarning ? 'caution' : 'textSecondary'}
-          isCentered={hasDiagram}
+          isCentered={drawingHeight !== null}
         >
           {note}
         </AppText>
@@ -65,10 +76,6 @@ const useStyles = createStyles(({ colors, typography }) => ({
   gridAnswer: { flexGrow: 1, minWidth: '45%' },
   noteArea: {
     minHeight: 2 * typography.caption.lineHeight,
-    justifyContent: 'center',
-  },
-  diagramArea: {
-    height: DRAWING_HEIGHT + 3 * typography.caption.lineHeight + SPACING.sm,
     justifyContent: 'center',
     gap: SPACING.sm,
   },

@@ -63,5 +63,10 @@ export function ScrollingChips<Value extends string>({
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
 });

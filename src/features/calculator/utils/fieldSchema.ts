@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { i18n } from '../../../i18n';
-import { formatNumber } from '../../../shared/utils/format';
+import { formatHoursMinutes, formatNumber } from '../../../shared/utils/format';
 import { parseNumberText } from '../../../shared/utils/parseNumberText';
+import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import type { CalculatorUnits } from '../../../store/calculatorStore';
-import { formatDuration, parseDurationText } from './duration';
+import { parseDurationText } from './duration';
 
 /** How a numeric field is shown, and which text it accepts. */
 export interface Field {
@@ -31,7 +32,7 @@ function formatLimit(limit: number): string {
 function formatRangeMessage({ min, max, format }: Field): string {
   if (format === 'duration') {
     return i18n.t('calculator.errors.durationRange', {
-      max: formatDuration(max),
+      max: formatHoursMinutes(max * MS_PER_MINUTE),
     });
   }
   return i18n.t(

@@ -1,6 +1,7 @@
 import { i18n } from '../../../../i18n';
 import { formatNumber } from '../../../../shared/utils/format';
 import { createCalculator, type Answer, type Calculator } from '../calculator';
+import { removeRoundingError } from '../removeRoundingError';
 import { computeWindComponents, type WindComponents } from '../wind';
 import { buildWindFields } from './commonFields';
 
@@ -30,9 +31,11 @@ function buildAnswers(components: WindComponents | null): Answer[] {
   ];
 }
 
-/** The label gives the direction. The sine of 30° is just under a half in floating point, hence the first rounding. */
+/** The label gives the direction. */
 function formatComponent(componentKt: number | null): string {
-  return formatNumber(componentKt && Number(Math.abs(componentKt).toFixed(6)));
+  return formatNumber(
+    componentKt && removeRoundingError(Math.abs(componentKt)),
+  );
 }
 
 function describeSide(crosswindKt: number): string {
@@ -57,7 +60,11 @@ export function createCrosswindCalculator(): Calculator {
         min: 1,
         max: 36,
       },
-      windFromDeg: windFromField,
+      // Runway numbers are magnetic, whereas the wind of a METAR is true.
+      windFromDeg: {
+        ...windFromField,
+        unit: i18n.t('calculator.units.degMagnetic'),
+      },
       windSpeedKt: windSpeedField,
       gustKt: {
         ...windSpeedField,

@@ -15,7 +15,7 @@ import { convertAmount } from '../conversions';
 import { buildAltitudeField, buildTemperatureField } from './commonFields';
 
 /** Keeps the density altitude of the hottest valid day below the tropopause. */
-const MAX_ELEVATION_FT = 25_000;
+const MAX_ELEVATION_FT = 20_000;
 const ALTIMETER_RANGES = {
   inHg: { min: 25, max: 33 },
   hPa: { min: 850, max: 1100, hasThousands: true },

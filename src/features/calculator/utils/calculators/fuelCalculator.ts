@@ -13,30 +13,41 @@ import {
   type Solution,
 } from '../calculator';
 import { MINUTES_PER_HOUR } from '../duration';
+import { removeRoundingError } from '../removeRoundingError';
 import { buildTimeField } from './commonFields';
 
-/** A shortfall below this is a rounding residue of zero. */
-const FUEL_TOLERANCE = 1e-9;
+/** The least reserve that US rules allow an aeroplane under VFR by day. */
+const MIN_RESERVE_MINUTES = 30;
 
 /** In completed minutes, so that endurance is never overstated. */
 function formatEndurance(fuel: number, burnRate: number): string {
   return formatHoursMinutes(Math.round((fuel / burnRate) * MS_PER_HOUR));
 }
 
+/** Rounds toward less fuel, so that a reserve is never overstated nor a shortfall understated. */
 function describeMargin(
   remainingFuel: number,
   burnRate: number,
   unit: string,
 ): Omit<Solution, 'answers'> {
-  const fuel = formatNumber(Math.abs(remainingFuel), 1);
-  if (remainingFuel < -FUEL_TOLERANCE) {
+  const tenthCount = Math.floor(removeRoundingError(remainingFuel * 10));
+  const fuel = formatNumber(Math.abs(tenthCount) / 10, 1);
+  if (tenthCount < 0) {
     return {
       note: i18n.t('calculator.fuel.shortfall', { fuel, unit }),
       isWarning: true,
     };
   }
+  const reserveMinutes = (remainingFuel / burnRate) * MINUTES_PER_HOUR;
+  const isWarning = removeRoundingError(reserveMinutes) < MIN_RESERVE_MINUTES;
   const time = formatEndurance(Math.abs(remainingFuel), burnRate);
-  return { note: i18n.t('calculator.fuel.remaining', { fuel, unit, time }) };
+  return {
+    note: i18n.t(
+      isWarning ? 'calculator.fuel.lowReserve' : 'calculator.fuel.remaining',
+      { fuel, unit, time },
+    ),
+    isWarning,
+  };
 }
 
 function solveFuel(

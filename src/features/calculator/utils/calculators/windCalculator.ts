@@ -1,6 +1,7 @@
 import { i18n } from '../../../../i18n';
 import { formatDegrees, formatNumber } from '../../../../shared/utils/format';
 import { createCalculator, type Answer, type Calculator } from '../calculator';
+import { removeRoundingError } from '../removeRoundingError';
 import { solveWindTriangle, type WindTriangle } from '../wind';
 import {
   buildDirectionField,
@@ -37,7 +38,7 @@ function describeCorrection(correctionDeg: number): string {
 
 function describeTriangle({ correctionDeg, headwindKt }: WindTriangle): string {
   const correction = describeCorrection(correctionDeg);
-  const speed = Math.round(Math.abs(headwindKt));
+  const speed = Math.round(removeRoundingError(Math.abs(headwindKt)));
   const component = i18n.t(
     headwindKt < 0 ? 'calculator.wind.tailwind' : 'calculator.wind.headwind',
     { speed },
