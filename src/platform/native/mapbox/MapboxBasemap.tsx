@@ -11,6 +11,7 @@ import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { MAP_COLORS } from '../../../shared/theme/mapColors';
 import type { MapViewProps } from '../../map';
+import { buildLayerId } from './layerStyles';
 import {
   STYLE_URL,
   TERRAIN_TILESET_URL,
@@ -53,10 +54,10 @@ const PaletteLayers = memo(({ palette }: Pick<MapViewProps, 'palette'>) => {
   return (
     <>
       <RasterDemSource id="terrain" url={TERRAIN_TILESET_URL}>
-        <HillshadeLayer id="hillshade" style={hillshadeStyle} />
+        <HillshadeLayer id={buildLayerId('hillshade')} style={hillshadeStyle} />
       </RasterDemSource>
       <BackgroundLayer
-        id="basemap-tint"
+        id={buildLayerId('basemap-tint')}
         style={{ backgroundColor: colors.basemapTint }}
       />
     </>

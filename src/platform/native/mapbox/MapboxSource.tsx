@@ -8,9 +8,16 @@ import { memo, useMemo } from 'react';
 
 import type { Palette } from '../../../shared/theme/colors';
 import type { MapLayer, MapSource } from '../../map';
-import { buildIconStyle, buildLineStyle, buildTextStyle } from './layerStyles';
+import {
+  buildIconStyle,
+  buildLayerId,
+  buildLineStyle,
+  buildTextStyle,
+} from './layerStyles';
 
-function renderLayer({ id, type, style }: MapLayer, palette: Palette) {
+function renderLayer(layer: MapLayer, palette: Palette) {
+  const { type, style } = layer;
+  const id = buildLayerId(layer.id);
   switch (type) {
     case 'line':
       return <LineLayer key={id} id={id} style={buildLineStyle(style)} />;

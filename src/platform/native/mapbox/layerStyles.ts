@@ -5,6 +5,11 @@ import { ICON_PIXEL_RATIO, type LayerStyles } from '../../map';
 /** An offline pack holds only the font stacks of its style; this one is in the basemap's. */
 const LABEL_FONT_STACK = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
+/** A layer with the id of a basemap layer, such as `airport-label`, would restyle that one and not draw its own source. */
+export function buildLayerId(id: string): string {
+  return `tallyho-${id}`;
+}
+
 export function buildLineStyle(style: LayerStyles['line']) {
   return { ...style, lineJoin: 'round' } as const;
 }

@@ -1,27 +1,23 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { Config } from 'react-native-config';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaListener } from 'react-native-safe-area-context';
 import { Polyline } from 'react-native-svg';
 
-import { createMapboxPlatform } from '../../../../src/platform/native/mapbox/createMapboxPlatform';
 import { STYLE_URL } from '../../../../src/platform/native/mapbox/mapboxSession';
 import {
   STYLE_RETRY_INTERVAL_MS,
   STYLE_TIMEOUT_MS,
   TILE_ERROR_DURATION_MS,
 } from '../../../../src/platform/native/mapbox/useBasemapStatus';
-import { PAN_END_DELAY_MS } from '../../../../src/platform/native/mapbox/useMapboxGestures';
 import { mapbox, resetMapbox } from '../../../support/mapboxMock';
 import {
   buildMarkerSource,
-  CAMERA,
   CENTER,
   LABEL_LAYER,
   PATH_SOURCE,
 } from '../../../support/mapSamples';
-import { fireLayoutEvents } from '../../../support/renderApp';
+import { advanceTimers, emitMapEvent, getProps, renderMap } from './renderMap';
 
 jest.mock(
   '@rnmapbox/maps',
@@ -34,52 +30,10 @@ beforeEach(() => {
   Config.MAPBOX_ACCESS_TOKEN = 'pk.test';
 });
 
-async function renderMap(initialProps = {}) {
-  const { map, offlineMaps } = createMapboxPlatform();
-  const callbacks = {
-    onMissingResourceChange: jest.fn(),
-    onPanStart: jest.fn(),
-    onPanEnd: jest.fn(),
-    onPress: jest.fn(),
-  };
-  const buildElement = props => (
-    <map.MapView
-      palette="day"
-      camera={CAMERA}
-      sources={[PATH_SOURCE]}
-      {...callbacks}
-      {...initialProps}
-      {...props}
-    />
-  );
-  render(buildElement(), { wrapper: GestureHandlerRootView });
-  await act(async () => {});
-  fireLayoutEvents();
-  return {
-    ...callbacks,
-    offlineMaps,
-    updateProps: props => screen.rerender(buildElement(props)),
-    getMissingResource: () =>
-      callbacks.onMissingResourceChange.mock.lastCall[0],
-  };
-}
-
-const getProps = type => screen.UNSAFE_getByType(type).props;
-const emitMapEvent = (name, payload?) =>
-  act(() => getProps('MapView')[name](payload));
-const advanceTimers = durationMs =>
-  act(async () => jest.advanceTimersByTime(durationMs));
 const isPathOnPlainMap = () =>
   screen
     .UNSAFE_queryAllByType(Polyline)
     .some(({ props }) => props.stroke === 'blue');
-
-function emitCameraChange(lon, isGestureActive) {
-  emitMapEvent('onCameraChanged', {
-    properties: { center: [lon, 1], zoom: 8, heading: 30 },
-    gestures: { isGestureActive },
-  });
-}
 
 test.each([undefined, '', ' '])(
   'with the token %p, draws the sources and uses nothing of Mapbox',
@@ -241,6 +195,13 @@ describe('sources', () => {
     expect(mapbox.shapeRenderCounts).toEqual({ path: 1, marker: 2 });
   });
 
+  test("prefixes layer ids, so that they cannot match the basemap's", async () => {
+    const layers = [{ ...LABEL_LAYER, id: 'airport-label' }];
+    await renderMap({ sources: [{ ...buildMarkerSource(CENTER), layers }] });
+
+    expect(getProps('SymbolLayer').id).toBe('tallyho-airport-label');
+  });
+
   test('names a font stack for text, since the default one is not stored offline', async () => {
     await renderMap({
       sources: [{ ...buildMarkerSource(CENTER), layers: [LABEL_LAYER] }],
@@ -250,66 +211,5 @@ describe('sources', () => {
       textFont: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
       textAllowOverlap: true,
     });
-  });
-});
-
-describe('camera and gestures', () => {
-  test('applies each new camera, and none for null', async () => {
-    const { updateProps } = await renderMap();
-    emitMapEvent('onDidFinishLoadingStyle');
-
-    updateProps({ camera: null });
-    updateProps({ camera: { ...CAMERA, bearingDeg: 90, animationMs: 500 } });
-
-    expect(mapbox.cameraStops).toMatchObject([
-      { centerCoordinate: [10, 0], heading: 0, animationMode: 'none' },
-      { heading: 90, animationMode: 'linearTo', animationDuration: 500 },
-    ]);
-  });
-
-  test('jumps to the last camera when the style loads with a null camera', async () => {
-    const { updateProps } = await renderMap({
-      camera: { ...CAMERA, animationMs: 500 },
-    });
-    updateProps({ camera: null });
-    expect(mapbox.cameraStops).toEqual([]);
-
-    emitMapEvent('onDidFinishLoadingStyle');
-
-    expect(mapbox.cameraStops).toMatchObject([
-      { centerCoordinate: [10, 0], animationMode: 'none' },
-    ]);
-  });
-
-  test('reports a pan once, with the viewport after its momentum', async () => {
-    const { onPanStart, onPanEnd } = await renderMap();
-
-    emitCameraChange(1, true);
-    emitCameraChange(2, true);
-    emitCameraChange(3, false);
-    await advanceTimers(PAN_END_DELAY_MS);
-
-    expect(onPanStart).toHaveBeenCalledTimes(1);
-    expect(onPanEnd.mock.calls).toEqual([
-      [{ center: { lat: 1, lon: 3 }, zoom: 8, bearingDeg: 30 }],
-    ]);
-  });
-
-  test('reports no pan for a move of its own camera', async () => {
-    const { onPanStart, onPanEnd } = await renderMap();
-
-    emitCameraChange(1, false);
-    await advanceTimers(PAN_END_DELAY_MS);
-
-    expect(onPanStart).not.toHaveBeenCalled();
-    expect(onPanEnd).not.toHaveBeenCalled();
-  });
-
-  test('reports the position of a press', async () => {
-    const { onPress } = await renderMap();
-
-    emitMapEvent('onPress', { geometry: { coordinates: [2, 1] } });
-
-    expect(onPress).toHaveBeenCalledWith({ lat: 1, lon: 2 });
   });
 });
