@@ -39,22 +39,18 @@ export const nativeDatagramSource: DatagramSource = {
       }
     });
 
-    // The callback runs after success and after failure.
-    const bindSettled = new Promise(resolve => socket.bind(port, resolve));
+    socket.bind(port);
 
     return {
       closeSocket() {
         isClosing = true;
         return new Promise(resolve => {
           const timer = setTimeout(resolve, CLOSE_TIMEOUT_MS);
-          // Android binds and closes on separate threads; a close that overtook
-          // the bind would leave a socket that takes the port's datagrams.
-          void bindSettled.then(() =>
-            socket.close(() => {
-              clearTimeout(timer);
-              resolve();
-            }),
-          );
+          // The patched library runs calls in order, so this cannot overtake the bind.
+          socket.close(() => {
+            clearTimeout(timer);
+            resolve();
+          });
         });
       },
     };
