@@ -1,9 +1,8 @@
 import simplify from 'simplify-js';
 
 import type { LatLon } from '../../../shared/types';
-import { computeTurnDeg } from '../../../shared/utils/angles';
-import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
 import type { TrackSample } from './flight';
+import { projectPositions } from './projectPositions';
 
 const MAX_LINE_POINT_COUNT = 1000;
 
@@ -71,17 +70,11 @@ export function reducePath(positions: LatLon[]): LatLon[] {
   if (positions.length <= MAX_LINE_POINT_COUNT) {
     return positions;
   }
-  const [origin] = positions;
-  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const stride = Math.ceil(positions.length / MAX_SIMPLIFIED_POINT_COUNT);
   const lastIndex = positions.length - 1;
-  let vertices = positions
-    .filter((_, index) => index % stride === 0 || index === lastIndex)
-    .map(position => ({
-      x: computeTurnDeg(origin.lon, position.lon) * lonScale,
-      y: position.lat,
-      position,
-    }));
+  let vertices = projectPositions(
+    positions.filter((_, index) => index % stride === 0 || index === lastIndex),
+  );
   for (
     let toleranceDeg = INITIAL_TOLERANCE_DEG;
     vertices.length > MAX_LINE_POINT_COUNT;

@@ -1,8 +1,7 @@
 import simplify from 'simplify-js';
 
 import type { LatLon } from '../../../shared/types';
-import { computeTurnDeg } from '../../../shared/utils/angles';
-import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
+import { projectPositions } from './projectPositions';
 
 export const THUMBNAIL_SIZE = 100;
 
@@ -22,13 +21,7 @@ export function buildRouteThumbnail(positions: LatLon[]): string {
   if (positions.length === 0) {
     return '';
   }
-  const [origin] = positions;
-  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
-  // Offsets from the first longitude are continuous across the antimeridian.
-  const projected = positions.map(({ lat, lon }) => ({
-    x: computeTurnDeg(origin.lon, lon) * lonScale,
-    y: -lat,
-  }));
+  const projected = projectPositions(positions);
   const xRange = measureRange(projected.map(({ x }) => x));
   const yRange = measureRange(projected.map(({ y }) => y));
   const span = Math.max(xRange.span, yRange.span);

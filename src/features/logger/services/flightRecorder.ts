@@ -11,14 +11,14 @@ import type {
   TrackPoint,
 } from '../../logbook/utils/flight';
 import { AlertEncounters } from '../utils/alertEncounters';
-import type { FlightEvent } from '../utils/flightPhases';
+import type { PhaseEvent } from '../utils/flightPhases';
 import { buildFlight } from '../utils/flightProgress';
 import type { FlightWriter } from './flightWriter';
 
 /** How often the logbook's row of an airborne flight is brought up to date. */
 const PUBLISH_INTERVAL_MS = MS_PER_MINUTE;
 
-const STATES_BY_EVENT_TYPE: Record<FlightEvent['type'], FlightState> = {
+const STATES_BY_EVENT_TYPE: Record<PhaseEvent['type'], FlightState> = {
   takeoff: 'airborne',
   continuation: 'airborne',
   track: 'airborne',
@@ -49,7 +49,7 @@ export class FlightRecorder {
     private readonly events: EventEmitter<LoggerEvents>,
   ) {}
 
-  recordEvent(event: FlightEvent) {
+  recordEvent(event: PhaseEvent) {
     const { type, progress, points } = event;
     const previous = type === 'takeoff' ? null : this.flight;
     if (!previous) {
@@ -87,7 +87,7 @@ export class FlightRecorder {
     this.encounters.recordTargets(targets, ownShip, t);
   }
 
-  private emitEvents({ type, points }: FlightEvent, flight: Flight) {
+  private emitEvents({ type, points }: PhaseEvent, flight: Flight) {
     const flightId = flight.id;
     if (type === 'takeoff' || type === 'continuation') {
       this.events.emit('flightStart', flightId);

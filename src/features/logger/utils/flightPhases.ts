@@ -39,7 +39,7 @@ interface AirbornePhase {
 
 export type Phase = GroundPhase | AirbornePhase;
 
-export interface FlightEvent {
+export interface PhaseEvent {
   type:
     | 'takeoff'
     | 'continuation'
@@ -54,7 +54,7 @@ export interface FlightEvent {
 
 interface PhaseStep {
   phase: Phase;
-  event?: FlightEvent;
+  event?: PhaseEvent;
 }
 
 export const IDLE_PHASE: GroundPhase = {
@@ -68,7 +68,7 @@ function startFlight(
   confirmedAt: number,
 ): PhaseStep {
   const [takeoff, ...laterPoints] = takeoffPoints;
-  const event: FlightEvent =
+  const event: PhaseEvent =
     landing && isContinuation(landing, takeoff)
       ? {
           type: 'continuation',

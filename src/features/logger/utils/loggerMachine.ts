@@ -1,7 +1,7 @@
 import {
   advancePhase,
   applyTimeouts,
-  type FlightEvent,
+  type PhaseEvent,
   IDLE_PHASE,
   isWindowStart,
   type Phase,
@@ -34,7 +34,7 @@ export interface LoggerMachine {
 
 export interface LoggerStep {
   machine: LoggerMachine;
-  event?: FlightEvent;
+  event?: PhaseEvent;
 }
 
 export const INITIAL_MACHINE: LoggerMachine = {
