@@ -53,7 +53,7 @@ function buildSampleFlight(
 
 /** KHAF to KAPC, with notes and one alert of each level. */
 export function buildBayTour(
-  takeoffAt = Date.parse('2027-01-09T14:05:00Z'),
+  takeoffAt = Date.parse('2027-01-09T14:05:00-08:00'),
 ): FlightWithTrack {
   const flight = buildSampleFlight(BAY_TOUR_ROUTE, takeoffAt);
   const encounters: [number, FlightAlert['level'], string, number, number][] = [
@@ -72,7 +72,7 @@ export function buildBayTour(
 
 /** Touch-and-goes at KPAO, each circuit a little wider or tighter. */
 export function buildCircuits(
-  takeoffAt = Date.parse('2027-01-05T09:30:00Z'),
+  takeoffAt = Date.parse('2027-01-05T09:30:00-08:00'),
   circuitCount = 8,
 ): FlightWithTrack {
   const circuits = Array.from({ length: circuitCount }, (_, index) =>
@@ -89,7 +89,7 @@ export function buildCircuits(
 
 /** Two flights at KPAO, 3 min apart, which can be joined. Oldest first. */
 export function buildSplitLesson(
-  takeoffAt = Date.parse('2027-01-07T16:00:00Z'),
+  takeoffAt = Date.parse('2027-01-07T16:00:00-08:00'),
 ): FlightWithTrack[] {
   const first = buildCircuits(takeoffAt, 3);
   const landingAt = first.points[first.points.length - 1].t;
@@ -98,20 +98,20 @@ export function buildSplitLesson(
 
 /** Has coordinates and no labels. */
 export function buildUnlabelledFlight(
-  takeoffAt = Date.parse('2026-12-27T11:12:00Z'),
+  takeoffAt = Date.parse('2026-12-27T11:12:00-08:00'),
 ): FlightWithTrack {
   return buildSampleFlight(BACKCOUNTRY_ROUTE, takeoffAt);
 }
 
 export function buildInterruptedFlight(
-  takeoffAt = Date.parse('2026-12-19T15:40:00Z'),
+  takeoffAt = Date.parse('2026-12-19T15:40:00-08:00'),
 ): FlightWithTrack {
   return buildSampleFlight(LIVERMORE_DEPARTURE_ROUTE, takeoffAt, 'interrupted');
 }
 
 /** KSQL to KAWO, with about 11,000 points. */
 export function buildSixHourFlight(
-  takeoffAt = Date.parse('2026-11-21T08:15:00Z'),
+  takeoffAt = Date.parse('2026-11-21T08:15:00-08:00'),
 ): FlightWithTrack {
   return buildSampleFlight(CROSS_COUNTRY_ROUTE, takeoffAt);
 }

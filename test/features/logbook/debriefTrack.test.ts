@@ -157,11 +157,23 @@ describe('chart geometry', () => {
     return buildPlotGeometry(track, 'altFt', buildTimeScale(track, 300));
   }
 
-  it('starts the altitude axis at the field elevation for circuits at a high airfield', () => {
-    const { valueScale } = buildAltitudePlot(index => 5800 + 100 * index);
+  it.each([
+    [5800, 5800],
+    [840, 840],
+    [60, 0],
+  ])(
+    'for circuits at a field elevation of %i ft, the altitude axis starts at %i ft',
+    (elevationFt, expectedFloorFt) => {
+      const { valueScale } = buildAltitudePlot(
+        index => elevationFt + 100 * index,
+      );
 
-    expect(valueScale.domain()).toEqual([5800, 6800]);
-  });
+      expect(valueScale.domain()).toEqual([
+        expectedFloorFt,
+        elevationFt + 1000,
+      ]);
+    },
+  );
 
   it('includes altitudes below sea level', () => {
     const { valueScale } = buildAltitudePlot(index => 100 * index - 200);

@@ -39,7 +39,7 @@ function fireChartGesture(name, ...positions) {
 }
 
 function getAircraftCoordinates({ map }) {
-  return map.listFeatures('flight-aircraft')[0].geometry.coordinates;
+  return map.listFeatures('own-ship')[0].geometry.coordinates;
 }
 
 function adjustChart(actionName) {
@@ -127,6 +127,18 @@ it('jumps to a tapped alert and describes it', async () => {
   expect(screen.getByText('N88TB · 0.6 NM · 300 ft below')).toBeTruthy();
 });
 
+it('highlights the 3 min of track before the cursor', async () => {
+  const { platform } = await renderFlightDetail(flight);
+  const { t: alertAt } = flight.alerts[1];
+
+  await pressControl(/^N88TB/);
+
+  const [{ geometry }] = platform.map.listFeatures('flight-highlight');
+  const start = flight.points.find(({ t }) => t === alertAt - 180_000);
+  expect(geometry.coordinates[0]).toEqual([start.lon, start.lat]);
+  expect(geometry.coordinates.at(-1)).toEqual(getAircraftCoordinates(platform));
+});
+
 it('steps forward and back through the events', async () => {
   await renderFlightDetail(flight);
 
@@ -164,7 +176,7 @@ describe('a six-hour flight', () => {
     expect(getProfilePath('gsKt').split('L').length).toBeLessThanOrEqual(1000);
   });
 
-  it('redraws only the aircraft during scrubbing and playback', async () => {
+  it('redraws neither the path nor the chart during scrubbing and playback', async () => {
     const { platform, advanceClock } = await renderFlightDetail(
       buildSixHourFlight(),
     );
@@ -178,7 +190,7 @@ describe('a six-hour flight', () => {
     await advanceClock(1000);
 
     const { countSourceUpdates, records } = platform.map;
-    expect(countSourceUpdates('flight-aircraft')).toBeGreaterThan(2);
+    expect(countSourceUpdates('own-ship')).toBeGreaterThan(2);
     expect(countSourceUpdates('flight-path')).toBe(1);
     expect(countSourceUpdates('flight-markers')).toBe(1);
     expect(new Set(records.map(({ camera }) => camera)).size).toBe(1);

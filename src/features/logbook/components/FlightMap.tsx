@@ -18,10 +18,11 @@ import { isPositionCovered } from '../../../store/regionCoverage';
 import { useRegionStore } from '../../../store/regionStore';
 import { MapCanvas } from '../../map/components/MapCanvas';
 import { useAirportSources } from '../../map/hooks/useAirportSources';
+import { buildOwnShipSource } from '../../map/utils/ownShipSources';
 import { useCursorSample } from '../hooks/usePlayback';
 import type { Playback } from '../services/playback';
 import {
-  buildAircraftSource,
+  buildHighlightSource,
   buildTrackSources,
   computePathBounds,
 } from '../utils/debriefSources';
@@ -69,17 +70,23 @@ function MeasuredFlightMap({
 
   const radiusDp = Math.max(size.width, size.height) / 2;
   const airportSources = useAirportSources(viewport, radiusDp);
-  const trackSources = useMemo(
+  const { pathSource, markerSource } = useMemo(
     () => buildTrackSources(track, theme),
     [track, theme],
   );
-  const aircraftSource = buildAircraftSource(useCursorSample(playback), theme);
+  const aircraft = useCursorSample(playback);
 
   return (
     <>
       <MapCanvas
         camera={isPanned ? null : fittingCamera}
-        sources={[...airportSources, ...trackSources, aircraftSource]}
+        sources={[
+          ...airportSources,
+          pathSource,
+          buildHighlightSource(track, aircraft.t, theme),
+          markerSource,
+          buildOwnShipSource(aircraft, theme),
+        ]}
         images={MAP_ICONS}
         isAreaStored={isAreaStored}
         attributionInset={{ left: insets.left, bottom: insets.bottom }}
@@ -100,7 +107,7 @@ function MeasuredFlightMap({
   );
 }
 
-/** Fills its parent. A move of the cursor changes only the aircraft's source. */
+/** Fills its parent. A move of the cursor changes only the aircraft and the highlight behind it. */
 export function FlightMap(props: FlightMapProps) {
   const [size, onLayout] = useMeasuredSize();
   return (

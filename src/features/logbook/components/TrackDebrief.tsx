@@ -51,10 +51,13 @@ export function TrackDebrief({
     [top, right, bottom, left, isSideBySide],
   );
   const panelStyle = isSideBySide
-    ? {
-        width: Math.min(SIDE_PANEL_WIDTH + right, width * 0.55),
-        paddingTop: top,
-      }
+    ? [
+        styles.sidePanel,
+        {
+          width: Math.min(SIDE_PANEL_WIDTH + right, width * 0.55),
+          paddingTop: top,
+        },
+      ]
     : [styles.bottomPanel, { paddingLeft: left }];
 
   function showEvent(event: FlightEvent) {
@@ -111,11 +114,14 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: 'row' },
   map: { flex: 1, overflow: 'hidden' },
-  header: { backgroundColor: applyOpacity(colors.background, 0.6) },
-  panel: { backgroundColor: colors.background },
+  header: { backgroundColor: applyOpacity(colors.background, 0.85) },
+  // At night the map is as dark as the panel, so only the border separates them.
+  panel: { backgroundColor: colors.background, borderColor: colors.border },
+  sidePanel: { borderLeftWidth: 1 },
   bottomPanel: {
-    height: '60%',
+    height: '56%',
     marginTop: -RADII.sheet,
+    borderTopWidth: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     overflow: 'hidden',

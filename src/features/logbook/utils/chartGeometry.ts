@@ -60,8 +60,8 @@ export function buildPlotGeometry(
   const values = points.flatMap(point => point[field] ?? []);
   const minimum = values.length > 0 ? Math.min(...values) : 0;
   const maximum = Math.max(minMaximum, ...values);
-  // Circuits at a high airfield would be flat on an axis that starts at sea level.
-  const isFarFromZero = field === 'altFt' && minimum > maximum / 2;
+  // An axis from sea level would spend its height on altitudes below the airfield.
+  const isFarFromZero = field === 'altFt' && minimum > maximum / 5;
   const floor = isFarFromZero
     ? Math.min(minimum, maximum - minMaximum)
     : Math.min(minimum, 0);

@@ -7,18 +7,20 @@ import {
   buildLineFeature,
   buildPointFeature,
 } from '../../../shared/utils/geoJson';
-import { getIconName } from '../../map/utils/iconNames';
+import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import { buildPathLayers } from '../../map/utils/pathLayers';
 import type { DebriefTrack } from './debriefTrack';
 import { getEventTone } from './flightEvents';
+import { sliceTrack } from './interpolateTrack';
 
 const MARKER_RADII = { start: 8, end: 5, alert: 7 };
-
-const AIRCRAFT_LAYERS: MapLayer[] = [
+/** From the downwind leg to the runway. */
+const HIGHLIGHT_DURATION_MS = 3 * MS_PER_MINUTE;
+const HIGHLIGHT_LAYERS: MapLayer[] = [
   {
-    id: 'flight-aircraft-icon',
-    type: 'icon',
-    style: { iconImage: ['get', 'icon'], iconRotate: ['get', 'trackDeg'] },
+    id: 'flight-highlight-line',
+    type: 'line',
+    style: { lineColor: ['get', 'color'], lineWidth: 3 },
   },
 ];
 
@@ -35,11 +37,11 @@ export function computePathBounds(path: LatLon[]): BoundingBox {
   ];
 }
 
-/** The path, and above it the start, the end and the alerts. The start is larger, so it shows under the end of a circuit. */
+/** The path, and the markers of the start, the end and the alerts. The start is larger, so it shows under the end of a circuit. */
 export function buildTrackSources(
   { path, alerts }: DebriefTrack,
   { palette, colors }: Theme,
-): MapSource[] {
+): Record<'pathSource' | 'markerSource', MapSource> {
   const markerLayer: MapLayer = {
     id: 'flight-marker',
     type: 'circle',
@@ -66,31 +68,36 @@ export function buildTrackSources(
       }),
     ),
   ];
-  return [
-    {
+  return {
+    pathSource: {
       id: 'flight-path',
       data: buildFeatureCollection([buildLineFeature(path)]),
       layers: buildPathLayers('flight-path', palette),
     },
-    {
+    markerSource: {
       id: 'flight-markers',
       data: buildFeatureCollection(markers),
       layers: [markerLayer],
     },
-  ];
+  };
 }
 
-export function buildAircraftSource(
-  aircraft: LatLon & { trackDeg: number },
-  { palette }: Theme,
+/** The last minutes before the cursor, which separate one circuit from the others. */
+export function buildHighlightSource(
+  { points }: DebriefTrack,
+  cursorAt: number,
+  { colors }: Theme,
 ): MapSource {
-  const feature = buildPointFeature(aircraft, {
-    icon: getIconName(palette, 'ownShip'),
-    trackDeg: aircraft.trackDeg,
-  });
+  const positions = sliceTrack(
+    points,
+    cursorAt - HIGHLIGHT_DURATION_MS,
+    cursorAt,
+  );
   return {
-    id: 'flight-aircraft',
-    data: buildFeatureCollection([feature]),
-    layers: AIRCRAFT_LAYERS,
+    id: 'flight-highlight',
+    data: buildFeatureCollection([
+      buildLineFeature(positions, { color: colors.text }),
+    ]),
+    layers: HIGHLIGHT_LAYERS,
   };
 }

@@ -51,6 +51,22 @@ export function interpolateTrack(
   };
 }
 
+/** The track between two times, each clamped to it. */
+export function sliceTrack(
+  points: TrackSample[],
+  startAt: number,
+  endAt: number,
+): TrackSample[] {
+  return [
+    interpolateTrack(points, startAt),
+    ...points.slice(
+      findSegmentIndex(points, startAt) + 1,
+      findSegmentIndex(points, endAt) + 1,
+    ),
+    interpolateTrack(points, endAt),
+  ];
+}
+
 /** The mean between two times, each clamped to the track. */
 export function computeVerticalSpeedFpm(
   points: TrackSample[],
