@@ -105,13 +105,21 @@ test.each([
   expect(screen.getByText(expectedTitle)).toBeTruthy();
 });
 
-test('a receiver that stops is reported as quiet, not as lacking a heartbeat', async () => {
+test('a receiver that stops is reported as stale, not as lacking a heartbeat', async () => {
   const { advanceClock, sendFrames } = await openStatusScreen();
   sendFrames(HEARTBEAT_FRAME);
   await advanceClock(1000);
   sendFrames(TRAFFIC_FRAME);
   await advanceClock(4000);
   expect(screen.getByText(/has gone quiet/)).toBeTruthy();
+});
+
+test('a stale link shows no message rate and no passed traffic check', async () => {
+  const { sendRepeatedly, advanceClock } = await openStatusScreen();
+  await sendRepeatedly([HEARTBEAT_FRAME, OWN_SHIP_FRAME, TRAFFIC_FRAME]);
+  await advanceClock(5000);
+  expect(screen.queryByLabelText(/^Messages/)).toBeNull();
+  expect(screen.getByLabelText('Traffic: No data. Note.')).toBeTruthy();
 });
 
 test('an unavailable port can be retried', async () => {

@@ -41,6 +41,11 @@ export function LinkCard({ summary, deviceName, activity }: LinkCardProps) {
   const { t } = useTranslation();
   const receiver = useReceiverService();
   const { icon, tone } = APPEARANCES[summary];
+  // `activity` covers the last 10 s, so it outlasts a lost link.
+  const hasActivity =
+    activity.datagramCount > 0 &&
+    summary !== 'stale' &&
+    summary !== 'disconnected';
   return (
     <Card tone={tone}>
       <View style={styles.heading}>
@@ -63,7 +68,7 @@ export function LinkCard({ summary, deviceName, activity }: LinkCardProps) {
           onPress={receiver.restartSocket}
         />
       )}
-      {activity.datagramCount > 0 && (
+      {hasActivity && (
         <>
           <Divider />
           <View style={styles.readouts}>

@@ -95,6 +95,9 @@ export function checkTraffic(
   traffic: TrafficState,
   isReceiving: boolean,
 ): CheckResult {
+  if (!isReceiving) {
+    return buildNoDataResult();
+  }
   const count = traffic.targets.length;
   const notes = listFilterNotes(traffic);
   if (count > 0) {
@@ -104,13 +107,11 @@ export function checkTraffic(
       detail: notes.join(' ') || undefined,
     };
   }
-  return isReceiving
-    ? {
-        status: 'neutral',
-        value: i18n.t('receiver.traffic.none'),
-        detail: [i18n.t('receiver.traffic.noneDetail'), ...notes].join(' '),
-      }
-    : buildNoDataResult();
+  return {
+    status: 'neutral',
+    value: i18n.t('receiver.traffic.none'),
+    detail: [i18n.t('receiver.traffic.noneDetail'), ...notes].join(' '),
+  };
 }
 
 export function checkAttitude(
