@@ -44,6 +44,8 @@ function showAttitude({ ownShip = CRUISE, attitude = {}, extraFrames = [], targe
           await context.advanceClock(TICK_INTERVAL_MS);
         }
       }
+      // Loading all the terrain in view takes two runs.
+      await sendTraffic({ ...context, advanceClock }, [], ownShip);
       await sendTraffic({ ...context, advanceClock }, targets, ownShip);
     },
   };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import {
   encodeForeFlightAttitude,
@@ -48,6 +49,15 @@ describe('horizon', () => {
       getTransformValue('pitch-ladder'),
     );
     expect(getMotionStyle('horizon-scenery').opacity).toBe(0);
+  });
+
+  test('a ladder label shows only while it is inside the window', async () => {
+    const { flyAttitude } = await renderAhrs();
+    await flyAttitude({ pitchDeg: 50 });
+    const getOpacity = rungDeg =>
+      getAnimatedStyle(screen.getAllByTestId(`pitch-label-${rungDeg}`)[0])
+        .opacity;
+    expect([50, 10].map(getOpacity)).toEqual([1, 0]);
   });
 
   test('a roll through 180 takes the shortest turn', async () => {

@@ -40,3 +40,7 @@ describe.each([
     expect(failures).toEqual([]);
   });
 });
+
+test('a panel shorter than its insets has no negative radius', () => {
+  expect(computeHorizonGeometry(390, 47, 8).bankRadius).toBe(0);
+});

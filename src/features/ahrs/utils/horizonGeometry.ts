@@ -30,7 +30,8 @@ export function computeHorizonGeometry(
   topInset: number,
 ): HorizonGeometry {
   const top = topInset + BANK_TICK_LENGTH;
-  const freeHeight = height - top - BOTTOM_INSET;
+  // During a rotation the panel can be shorter than its insets for one frame.
+  const freeHeight = Math.max(0, height - top - BOTTOM_INSET);
   const bankRadius = Math.min(
     width * BANK_RADIUS_RATIOS.width,
     freeHeight * BANK_RADIUS_RATIOS.height,
