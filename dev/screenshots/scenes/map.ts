@@ -3,6 +3,7 @@ import type { Scenario } from '../../simulator/scenario';
 import { SCENARIOS } from '../../simulator/scenarios';
 import { storeReadyRegion } from '../../standins/map/storeReadyRegion';
 import type { Scene, SceneContext } from '../scene';
+import { SCENE_TARGETS, sendTraffic } from '../sceneTraffic';
 
 async function showFlight(
   context: SceneContext,
@@ -12,6 +13,23 @@ async function showFlight(
   playScenario(context.platform, scenario);
   await context.advanceClock(durationMs);
   await context.pressControl(/^Map/);
+}
+
+/** Clicks the map under the screen reader's element of a target, which takes no touches itself. */
+async function tapTarget(callsign: string) {
+  const { screen, waitFor, fireEvent } = await import('@testing-library/dom');
+  const canvas = await waitFor(() => {
+    const element = document.querySelector('canvas');
+    if (!element || document.querySelector('[data-map-loading]')) {
+      throw new Error('The map has not loaded');
+    }
+    return element;
+  });
+  const { x, y, width, height } = screen.getByLabelText(new RegExp(`^On the map: ${callsign}`)).getBoundingClientRect();
+  const point = { clientX: x + width / 2, clientY: y + height / 2 };
+  fireEvent.mouseDown(canvas, point);
+  fireEvent.mouseUp(canvas, point);
+  fireEvent.click(canvas, point);
 }
 
 export const SCENES: Record<string, Scene> = {
@@ -25,6 +43,13 @@ export const SCENES: Record<string, Scene> = {
   },
   'map-warning': {
     runSteps: context => showFlight(context, SCENARIOS['head-on'], 62_000),
+  },
+  'map-sheet': {
+    async runSteps(context) {
+      await sendTraffic(context, Object.values(SCENE_TARGETS));
+      await context.pressControl(/^Map/);
+      await tapTarget('N512KP');
+    },
   },
   'map-crowded': {
     runSteps: context => showFlight(context, SCENARIOS.crowded, 5000),

@@ -1,4 +1,8 @@
+import { deliverEvent } from '../../capture/deliverEvent';
+import { startPlayback } from '../../capture/startPlayback';
 import { encodeHeartbeat } from '../../simulator/gdl90';
+import { playScenario } from '../../simulator/playScenario';
+import { SCENARIOS } from '../../simulator/scenarios';
 import type { Scene, SceneContext } from '../scene';
 import { SCENE_TARGETS, sendTraffic, type SceneTarget } from '../sceneTraffic';
 
@@ -26,6 +30,38 @@ function showTraffic(targets: SceneTarget[], runFurtherSteps?: (context: SceneCo
   };
 }
 
+async function pressRangeButton({ pressControl }: SceneContext, pressCount: number) {
+  for (let index = 0; index < pressCount; index++) {
+    await pressControl(/^Range/);
+  }
+}
+
+function showCrowdedScenario(rangePressCount: number): Scene {
+  return {
+    async runSteps(context) {
+      playScenario(context.platform, SCENARIOS.crowded);
+      await context.advanceClock(5000);
+      await pressRangeButton(context, rangePressCount);
+    },
+  };
+}
+
+const RECORDING_PATH = '../shared/recordings/stratux-departure.tsv.gz';
+const RECORDING_CRUISE_MS = 1_150_000;
+
+/** The recording is not in the repository. Node lists the scenes, and the browser plays them. */
+const isRecordingAvailable = 'window' in globalThis || process.getBuiltinModule('node:fs').existsSync(RECORDING_PATH);
+
+const RECORDING_SCENE: Scene = {
+  async runSteps(context) {
+    const { platform, advanceClock } = context;
+    const { fetchDepartureRecording } = await import('../fetchDepartureRecording');
+    startPlayback(platform.clock, await fetchDepartureRecording(), event => deliverEvent(platform, event));
+    await advanceClock(RECORDING_CRUISE_MS);
+    await pressRangeButton(context, 2);
+  },
+};
+
 export const SCENES: Record<string, Scene> = {
   'radar-waiting': {},
   'radar-quiet': showTraffic(QUIET_TARGETS),
@@ -38,24 +74,32 @@ export const SCENES: Record<string, Scene> = {
   }),
   'radar-warning-muted': showTraffic(
     [WARNING_TARGET, { ...departing, distanceNm: 1.7, altFt: 2300 }],
-    async ({ pressControl }) => {
-      for (const rangeNm of [5, 10, 20]) {
-        await pressControl(`Range ${rangeNm} NM. Change range`);
-      }
-      await pressControl('Mute for 2 minutes');
+    async context => {
+      await pressRangeButton(context, 3);
+      await context.pressControl('Mute for 2 minutes');
     },
   ),
+  'radar-crowded': showCrowdedScenario(0),
+  'radar-crowded-wide': showCrowdedScenario(2),
+  ...(isRecordingAvailable && { 'radar-crowded-recording': RECORDING_SCENE }),
   'radar-converging': showTraffic([
     { ...airliner, relativeBearingDeg: 0, distanceNm: 6, altFt: 3200, gsKt: 290, trackDeg: 235, vsFpm: 0 },
     departing,
   ]),
   'radar-unusual-targets': { ...showTraffic(UNUSUAL_TARGETS), settings: { soundOn: false } },
   'radar-mode-s': showTraffic(MODE_S_TARGETS),
+  'radar-acknowledged': showTraffic([caution], ({ pressControl }) => pressControl(/^Caution/)),
+  'radar-none-received': showTraffic([]),
   'radar-none-in-range': showTraffic([{ ...airliner, distanceNm: 14 }]),
   'radar-filtered': { ...showTraffic(QUIET_TARGETS), settings: { trafficFilter: 'nearAltitude' } },
   'radar-other-aircraft': showTraffic([{ ...departing, callsign: 'N123AB' }, airliner]),
   'radar-north-up': { runSteps: context => sendTraffic(context, QUIET_TARGETS, { gsKt: 0, trackDeg: null }) },
   'radar-traffic-lost': showTraffic([], ({ advanceClock }) => advanceClock(7000)),
+  'radar-traffic-restored': showTraffic([], async context => {
+    await context.advanceClock(7000);
+    playScenario(context.platform, SCENARIOS.default);
+    await context.advanceClock(3000);
+  }),
   'radar-location-denied': {
     preparePlatform({ permissions }) {
       permissions.locationPermission = 'blocked';

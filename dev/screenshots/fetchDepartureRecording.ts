@@ -1,0 +1,21 @@
+import { fromHex } from '@exodus/bytes/hex.js';
+
+import type { CaptureEvent } from '../capture/capture';
+
+/** Empty where the recording is absent. Only Vite can evaluate this module. */
+const [recordingUrl] = Object.values(
+  import.meta.glob<string>(
+    '../../../shared/recordings/stratux-departure.tsv.gz',
+    { eager: true, query: '?url', import: 'default' },
+  ),
+);
+
+/** The datagrams of `stratux-departure`, which Vite serves with gzip as the content encoding. */
+export async function fetchDepartureRecording(): Promise<CaptureEvent[]> {
+  const response = await fetch(recordingUrl);
+  const lines = (await response.text()).matchAll(/^([\d.]+)\t(\w+)$/gm);
+  return Array.from(lines, ([, timeText, hex]) => ({
+    t: Number(timeText),
+    datagram: fromHex(hex),
+  }));
+}
