@@ -39,6 +39,16 @@ test('shows the empty state, and the size of the framed area', async () => {
   expect(screen.getByText('47 × 34 NM · about 85 MB')).toBeOnTheScreen();
 });
 
+test('draws the airports of the framed area', async () => {
+  const { panTo, platform } = await openScreen();
+
+  panTo({ lat: 37.5, lon: -122.2 });
+
+  expect(platform.map.listFeatures('airport-labels')).toContainEqual(
+    expect.objectContaining({ properties: { label: 'KSFO' } }),
+  );
+});
+
 test.each([
   [{ lat: 39, lon: -98 }, 3, /Too large/],
   [{ lat: 39, lon: -98 }, 15, /Too small/],
@@ -127,6 +137,16 @@ test('offers no download without a token', async () => {
 
   expect(screen.getByText('Downloads are unavailable')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Download this area')).toBeNull();
+});
+
+test('shows no size estimate without a token', async () => {
+  const { panTo } = await openScreen(
+    ({ platform }) => (platform.offlineMaps.hasToken = false),
+  );
+
+  panTo({ lat: 37.5, lon: -122.2 });
+
+  expect(screen.queryByText(/about 85 MB/)).toBeNull();
 });
 
 test('shows a failed write and starts no download', async () => {

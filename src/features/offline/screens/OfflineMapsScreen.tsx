@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapViewport } from '../../../platform/map';
+import { MAP_ICONS } from '../../../shared/assets/map';
 import { StackHeader } from '../../../shared/components/StackHeader';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { useMeasuredSize } from '../../../shared/hooks/useMeasuredSize';
+import { usePlatform } from '../../../shared/hooks/usePlatform';
 import { createStyles } from '../../../shared/theme/createStyles';
 import {
   BORDER_WIDTHS,
@@ -19,6 +21,7 @@ import {
   computeVisibleBounds,
 } from '../../../shared/utils/mercator';
 import { MapCanvas } from '../../map/components/MapCanvas';
+import { useAirportSources } from '../../map/hooks/useAirportSources';
 import {
   OVERVIEW_VIEWPORT,
   useInitialCenter,
@@ -38,7 +41,8 @@ export function OfflineMapsScreen() {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
   const [mapSize, onMapLayout] = useMeasuredSize();
-  const sources = useRegionOutlines();
+  const { hasToken } = usePlatform().offlineMaps;
+  const outlines = useRegionOutlines();
   const center = useInitialCenter();
   const [chosenViewport, setChosenViewport] = useState<MapViewport | null>(
     null,
@@ -67,20 +71,25 @@ export function OfflineMapsScreen() {
     height: mapSize.height - padding.top - padding.bottom,
   };
   const bbox = frameSize && computeVisibleBounds(camera, frameSize);
+  const airports = useAirportSources(
+    camera,
+    mapSize ? Math.max(mapSize.width, mapSize.height) / 2 : 0,
+  );
 
   return (
     <View style={[styles.screen, isLandscape && styles.row]}>
       <View style={styles.map} onLayout={onMapLayout}>
         <MapCanvas
           camera={camera}
-          sources={sources}
+          sources={[...outlines, ...airports]}
+          images={MAP_ICONS}
           attributionInset={{
             left: insets.left + SPACING.sm,
             bottom: coveredHeight,
           }}
           onPanEnd={setChosenViewport}
         />
-        {bbox && <AreaFrame bbox={bbox} padding={padding} />}
+        {bbox && hasToken && <AreaFrame bbox={bbox} padding={padding} />}
         <View style={{ marginTop: insets.top, marginLeft: insets.left }}>
           <StackHeader title={t('offline.title')} />
         </View>
