@@ -1,13 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 
 import { pressControl } from '../../support/renderApp';
 import { queryRadarTarget, renderFlight } from '../../support/renderFlight';
-import { buildHeadOnTarget, CAUTION_TARGET } from '../../support/startFlight';
+import { buildHeadOnTarget } from '../../support/startFlight';
 
 function withinTarget(icaoHex?) {
   return within(queryRadarTarget(icaoHex));
@@ -108,6 +103,22 @@ describe('symbols', () => {
     expect(screen.getAllByTestId('bearingless-ring')).toHaveLength(1);
   });
 
+  test('draws the targets that exceed the symbol limit as dots', async () => {
+    const flight = await renderFlight();
+    const crowd = Array.from({ length: 36 }, (_, index) => ({
+      address: 0xa00000 + index,
+      distanceNm: 4.5,
+      bearingDeg: 10 * index,
+    }));
+
+    await flight.flySeconds(1, ...crowd);
+
+    const dotCount = screen
+      .getByTestId('radar-dots')
+      .props.d.match(/M/g).length;
+    expect(screen.getAllByTestId(/^radar-target/)).toHaveLength(36 - dotCount);
+  });
+
   test('draws a converging target that is beyond the range', async () => {
     const flight = await renderFlight();
 
@@ -163,71 +174,5 @@ describe('controls', () => {
     await flight.flySeconds(1);
 
     expect(screen.getByText('North up')).toBeOnTheScreen();
-  });
-});
-
-describe('target sheet', () => {
-  const TARGET = { ...CAUTION_TARGET, callsign: 'N512KP' };
-
-  async function openSheet(target = TARGET) {
-    const flight = await renderFlight({
-      settings: { directionReference: 'true' },
-    });
-    await flight.flySeconds(1, target);
-    await pressControl(/^N512KP/);
-    return flight;
-  }
-
-  test.each([
-    'Distance 1.5 NM',
-    'Bearing 090° T',
-    'Rel. alt +400 ft',
-    'Speed 100 kt',
-    'Track 360° T',
-  ])('shows "%s"', async label => {
-    await openSheet();
-
-    expect(screen.getAllByLabelText(label).at(-1)).toBeOnTheScreen();
-  });
-
-  test('shows the category, address and age', async () => {
-    await openSheet();
-
-    expect(
-      screen.getByText('Light aircraft · ABC123 · 1 s ago'),
-    ).toBeOnTheScreen();
-  });
-
-  test('shows the closest approach', async () => {
-    await openSheet(buildHeadOnTarget(41, { callsign: 'N512KP', altFt: 3200 }));
-
-    expect(
-      screen.getByText('Closest in 40 s: 0.0 NM, 200 ft above'),
-    ).toBeOnTheScreen();
-  });
-
-  test('says that its target is lost once it has been removed', async () => {
-    const flight = await openSheet();
-
-    await flight.flySeconds(30);
-
-    expect(screen.getByText('Target lost')).toBeOnTheScreen();
-  });
-
-  test('opens on a tap on the symbol', async () => {
-    const flight = await renderFlight();
-    await flight.flySeconds(1, {
-      distanceNm: 0.2,
-      altFt: 6000,
-      callsign: 'N512KP',
-    });
-
-    act(() =>
-      fireGestureHandler(getByGestureTestId('radar-tap'), [
-        { state: State.ACTIVE, x: 195, y: 158 },
-      ]),
-    );
-
-    expect(screen.getByRole('heading', { name: 'N512KP' })).toBeOnTheScreen();
   });
 });

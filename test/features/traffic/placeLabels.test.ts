@@ -90,6 +90,49 @@ test('drops the names before any altitude when crowded', () => {
   );
 });
 
+test('keeps the names of the same targets on a larger display', () => {
+  const bounds = { x: 0, y: 0, width: 800, height: 800 };
+
+  const labels = placeLabels(
+    buildGrid(12, 120),
+    { ...LAYOUT, bounds },
+    new Map(),
+  );
+
+  expect([...labels.values()].map(({ hasName }) => hasName)).toEqual(
+    Array(12).fill(true),
+  );
+});
+
+test('keeps a label off an obstacle', () => {
+  const obstacles = [{ x: 50, y: 0, width: 56, height: 56 }];
+
+  const labels = placeLabels(
+    [buildPlotted('A', 0, 0)],
+    { ...LAYOUT, obstacles },
+    new Map(),
+  );
+
+  expect(labels.get('A').side).toEqual({ x: -1, y: 0 });
+});
+
+test('labels a threat across its own vector rather than over an obstacle', () => {
+  const threat = buildPlotted('A', 0, 0, {
+    alertLevel: 'warning',
+    rotationDeg: 270,
+  });
+  const bounds = { x: 0, y: 0, width: 400, height: 40 };
+  const obstacles = [{ x: 50, y: 0, width: 56, height: 56 }];
+
+  const labels = placeLabels(
+    [threat],
+    { ...LAYOUT, bounds, obstacles },
+    new Map(),
+  );
+
+  expect(labels.get('A').side).toEqual({ x: -1, y: 0 });
+});
+
 test('names a threat that other symbols surround', () => {
   const threat = buildPlotted('A', -105, -105, { alertLevel: 'warning' });
 

@@ -9,12 +9,14 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/createStyles';
-import { BORDER_WIDTHS, RADII, SPACING } from '../../../shared/theme/metrics';
+import { BORDER_WIDTHS, RADII } from '../../../shared/theme/metrics';
 import { MuteButton } from '../../traffic/components/MuteButton';
 import type { MapCameraControl } from '../hooks/useMapCamera';
-
-/** Room for the map's logo and a notice above it. */
-const FOOTER_HEIGHT = 84;
+import {
+  BUTTON_COLUMN_ANCHOR,
+  BUTTON_GAP,
+  getZoomControlAnchor,
+} from '../utils/mapLayout';
 
 function FollowButton({ control }: { control: MapCameraControl }) {
   const { t } = useTranslation();
@@ -53,9 +55,7 @@ export function MapControls({ control }: { control: MapCameraControl }) {
   const { isLandscape } = useLayout();
   return (
     <>
-      <View
-        style={[styles.zoom, isLandscape ? styles.topRight : styles.bottomLeft]}
-      >
+      <View style={[styles.zoom, getZoomControlAnchor(isLandscape)]}>
         <IconButton
           label={t('map.controls.zoomIn')}
           icon="plus"
@@ -92,12 +92,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
-  bottomLeft: { left: SPACING.md, bottom: FOOTER_HEIGHT },
-  topRight: { top: SPACING.md, right: SPACING.md },
-  column: {
-    position: 'absolute',
-    right: SPACING.md,
-    bottom: SPACING.lg,
-    gap: SPACING.md,
-  },
+  column: { position: 'absolute', gap: BUTTON_GAP, ...BUTTON_COLUMN_ANCHOR },
 }));

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapPadding } from '../../../platform/map';
 import { MAP_ICONS } from '../../../shared/assets/map';
 import { StatusChip } from '../../../shared/components/StatusChip';
 import { SPACING } from '../../../shared/theme/metrics';
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useOwnShipStore } from '../../../store/ownShipStore';
 import { isPositionCovered } from '../../../store/regionCoverage';
@@ -14,25 +12,25 @@ import { useAirportSources } from '../hooks/useAirportSources';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useTrafficSources } from '../hooks/useTrafficSources';
 import { useTrailSources } from '../hooks/useTrailSources';
+import type { MapLayout } from '../utils/mapLayout';
+import { AccessibleTargets } from './AccessibleTargets';
 import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
 
 interface TrafficMapProps {
-  size: Size;
-  /** What the top bar and the system cover. */
-  padding: MapPadding;
+  layout: MapLayout;
   selectedIcaoHex: string | null;
   /** Null for a tap on no target. */
   onSelect(icaoHex: string | null): void;
 }
 
 export function TrafficMap({
-  size,
-  padding,
+  layout,
   selectedIcaoHex,
   onSelect,
 }: TrafficMapProps) {
   const { t } = useTranslation();
+  const { padding, viewBox } = layout;
   const ownShip = useFocusedStore(useOwnShipStore, state => state.ownShip);
   const control = useMapCamera(ownShip, padding);
   const { viewport } = control;
@@ -40,20 +38,15 @@ export function TrafficMap({
     isPositionCovered(regions, viewport.center),
   );
 
-  const viewBox = {
-    ...size,
-    x: (padding.right - padding.left) / 2,
-    y: (padding.bottom - padding.top) / 2,
-  };
   // Reaches the farthest corner at any bearing.
   const radiusDp =
-    Math.hypot(size.width + padding.left, size.height + padding.top) / 2;
+    Math.hypot(viewBox.width + padding.left, viewBox.height + padding.top) / 2;
   const airports = useAirportSources(viewport, radiusDp);
   const trail = useTrailSources(ownShip);
   const traffic = useTrafficSources({
     ownShip,
     viewport,
-    viewBox,
+    layout,
     selectedIcaoHex,
   });
 
@@ -70,6 +63,7 @@ export function TrafficMap({
         onPanEnd={control.onPanEnd}
       />
       <View style={[styles.overlay, padding]}>
+        <AccessibleTargets targets={traffic.symbols} onSelect={onSelect} />
         {control.isTrackUp && ownShip?.trackDeg === null && (
           <View style={styles.notice}>
             <StatusChip text={t('map.noTrack')} textTone="textSecondary" />

@@ -8,28 +8,27 @@ import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import type { OwnShip } from '../../../store/ownShipStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { useTrafficStore } from '../../../store/trafficStore';
-import { useLabelPlacements } from '../../traffic/hooks/useLabelPlacements';
-import { findTappedTarget } from '../../traffic/utils/findTappedTarget';
-import { buildSquare, type Box } from '../../traffic/utils/screenGeometry';
+import { useTargetLayout } from '../../traffic/hooks/useTargetLayout';
+import { buildSquare } from '../../traffic/utils/screenGeometry';
 import { SYMBOL_SIZE } from '../../traffic/utils/targetAppearance';
 import { buildLabelData, buildLabelLayers } from '../utils/labelSource';
+import type { MapLayout } from '../utils/mapLayout';
 import { buildOwnShipSource, buildRingSources } from '../utils/ownShipSources';
 import { plotTargets } from '../utils/plotTargets';
-import { buildTargetSources } from '../utils/targetSources';
+import { buildDotSource, buildTargetSources } from '../utils/targetSources';
 
 interface TrafficView {
   ownShip: OwnShip | null;
   viewport: MapViewport;
-  /** The visible area, from the centre of `viewport`. */
-  viewBox: Box;
+  layout: MapLayout;
   selectedIcaoHex: string | null;
 }
 
-/** Rings, own-ship and targets, labelled and picked by the radar's rules. */
+/** Rings, own-ship and targets, laid out by the same rules as on the radar. */
 export function useTrafficSources({
   ownShip,
   viewport,
-  viewBox,
+  layout: { viewBox, coveredBoxes },
   selectedIcaoHex,
 }: TrafficView) {
   const theme = useTheme();
@@ -43,34 +42,38 @@ export function useTrafficSources({
     [theme],
   );
 
-  const isApproximate = ownShip?.isAltitudeApproximate ?? false;
-  const mappedTargets = plotTargets(targets, ownShip, viewport, viewBox);
+  const isAltitudeApproximate = ownShip?.isAltitudeApproximate ?? false;
   const obstacles = ownShip
-    ? [buildSquare(projectPosition(viewport, ownShip), SYMBOL_SIZE)]
-    : [];
-  const labels = useLabelPlacements(
-    mappedTargets,
-    { bounds: viewBox, obstacles },
-    isApproximate,
+    ? [
+        ...coveredBoxes,
+        buildSquare(projectPosition(viewport, ownShip), SYMBOL_SIZE),
+      ]
+    : coveredBoxes;
+  const { symbols, dots, labels, findTargetAt } = useTargetLayout(
+    plotTargets(targets, ownShip, viewport, viewBox),
+    {
+      bounds: viewBox,
+      obstacles,
+      selectedIcaoHex,
+      isAltitudeApproximate,
+    },
   );
 
-  const drawnTargets = mappedTargets.map(({ target }) => target);
+  const drawnTargets = symbols.map(({ target }) => target);
   return {
+    symbols,
     sources: [
+      buildDotSource(dots, theme),
       ...buildRingSources(ownShip, drawnTargets, settings, theme),
       buildOwnShipSource(ownShip, theme),
-      ...buildTargetSources(mappedTargets, selectedIcaoHex, theme),
+      ...buildTargetSources(symbols, selectedIcaoHex, theme),
       {
         id: 'labels',
-        data: buildLabelData(mappedTargets, labels, isApproximate, theme),
+        data: buildLabelData(symbols, labels, isAltitudeApproximate, theme),
         layers: labelLayers,
       },
     ],
     findTargetAt: (position: LatLon) =>
-      findTappedTarget(
-        projectPosition(viewport, position),
-        mappedTargets,
-        labels,
-      ),
+      findTargetAt(projectPosition(viewport, position)),
   };
 }

@@ -13,8 +13,11 @@ import { AlertBanner } from '../../traffic/components/AlertBanner';
 import { TargetSheet } from '../../traffic/components/TargetSheet';
 import { StatusBarScrim } from '../components/StatusBarScrim';
 import { TrafficMap } from '../components/TrafficMap';
+import { computeMapLayout } from '../utils/mapLayout';
 
 const SIDE_BAR_WIDTH = 344;
+/** On a tablet the readouts stay together and leave the rest of the row to the map. */
+const MAX_READOUTS_WIDTH = 420;
 
 export function MovingMapScreen() {
   const styles = useStyles();
@@ -25,24 +28,17 @@ export function MovingMapScreen() {
   const [selectedIcaoHex, setSelectedIcaoHex] = useState<string | null>(null);
   const closeSheet = useCallback(() => setSelectedIcaoHex(null), []);
 
-  // The banner is no part of the padding, so that an alert does not move the map.
-  const coveredWidth = isLandscape ? barSize?.width ?? 0 : 0;
-  const coveredHeight = isLandscape ? 0 : barSize?.height ?? 0;
-  const padding = useMemo(
-    () => ({
-      ...insets,
-      top: insets.top + coveredHeight,
-      left: insets.left + coveredWidth,
-    }),
-    [insets, coveredHeight, coveredWidth],
+  const layout = useMemo(
+    () =>
+      size && barSize && computeMapLayout(size, barSize, insets, isLandscape),
+    [size, barSize, insets, isLandscape],
   );
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
-      {size && (
+      {layout && (
         <TrafficMap
-          size={size}
-          padding={padding}
+          layout={layout}
           selectedIcaoHex={selectedIcaoHex}
           onSelect={setSelectedIcaoHex}
         />
@@ -55,17 +51,24 @@ export function MovingMapScreen() {
           { marginTop: insets.top, marginLeft: insets.left },
         ]}
       >
-        <View style={styles.touchThrough} onLayout={onBarLayout}>
+        <View
+          testID="map-top-bar"
+          style={styles.touchThrough}
+          onLayout={onBarLayout}
+        >
           <StatusRow />
           <View style={styles.readouts}>
             <OwnShipReadouts />
           </View>
         </View>
         <View style={[styles.notices, styles.touchThrough]}>
-          <AlertBanner />
-          <View style={styles.chipRow}>
-            <LoggingChip />
-          </View>
+          <AlertBanner
+            fallback={
+              <View style={styles.chipRow}>
+                <LoggingChip />
+              </View>
+            }
+          />
         </View>
       </View>
       {selectedIcaoHex && (
@@ -80,6 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
   touchThrough: { pointerEvents: 'box-none' },
   sideBar: { width: SIDE_BAR_WIDTH, maxWidth: '55%' },
   readouts: {
+    maxWidth: MAX_READOUTS_WIDTH,
     marginHorizontal: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
@@ -89,7 +93,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.panel,
   },
   notices: {
-    gap: SPACING.sm,
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },

@@ -9,13 +9,7 @@ import type {
   LabelPlacement,
   LabelPlacements,
 } from '../../traffic/utils/placeLabels';
-import { getTargetTone } from '../../traffic/utils/targetAppearance';
-import {
-  formatAltitudeTag,
-  formatTargetName,
-  getNameTone,
-  getVerticalTrend,
-} from '../../traffic/utils/targetText';
+import { buildLabelContent } from '../../traffic/utils/targetLabel';
 import type { MappedTarget } from './plotTargets';
 
 const TREND_ARROWS = { up: '↑', down: '↓', level: '' };
@@ -49,19 +43,18 @@ function buildLabelFeature(
   isApproximate: boolean,
   { colors, typography }: Theme,
 ) {
+  const content = buildLabelContent(target, isApproximate);
   const altitudeSize = typography.body.fontSize;
   const nameSize = typography.label.fontSize;
   const anchorX = box.x - x - (side.x * box.width) / 2;
   const top = box.y - y - box.height / 2;
   return buildPointFeature(position, {
     anchor: TEXT_ANCHORS[side.x + 1],
-    altitude:
-      formatAltitudeTag(target, isApproximate) +
-      TREND_ARROWS[getVerticalTrend(target) ?? 'level'],
-    altitudeColor: colors[getTargetTone(target)],
+    altitude: content.altitude + TREND_ARROWS[content.trend ?? 'level'],
+    altitudeColor: colors[content.altitudeTone],
     altitudeOffset: [anchorX / altitudeSize, top / altitudeSize + 0.5],
-    name: hasName ? formatTargetName(target) : '',
-    nameColor: colors[getNameTone(target)],
+    name: hasName ? content.name : '',
+    nameColor: colors[content.nameTone],
     nameOffset: [anchorX / nameSize, (top + box.height) / nameSize - 0.5],
   });
 }

@@ -14,7 +14,6 @@ import {
 import {
   getVectorLengthNm,
   isThreat,
-  limitDrawnTargets,
   type PlottedTarget,
 } from '../../traffic/utils/targetAppearance';
 
@@ -40,7 +39,7 @@ function findPosition(
     : null;
 }
 
-/** The threats, and the most urgent targets in or near `viewBox`, in order of urgency. */
+/** The threats, and the targets in or near `viewBox`, in order of urgency. */
 export function plotTargets(
   targets: Target[],
   ownShip: LatLon | null,
@@ -49,7 +48,7 @@ export function plotTargets(
 ): MappedTarget[] {
   const { center, zoom, bearingDeg } = viewport;
   const nmPerDp = computeNmPerDp(center.lat, zoom);
-  const candidates: MappedTarget[] = [];
+  const mappedTargets: MappedTarget[] = [];
   for (const target of targets) {
     const position = findPosition(target, ownShip, bearingDeg);
     if (position) {
@@ -61,12 +60,16 @@ export function plotTargets(
         const { trackDeg } = target;
         const rotationDeg = trackDeg === null ? null : trackDeg - bearingDeg;
         const vectorLength = getVectorLengthNm(target) / nmPerDp;
-        candidates.push({ x, y, target, position, rotationDeg, vectorLength });
+        mappedTargets.push({
+          x,
+          y,
+          target,
+          position,
+          rotationDeg,
+          vectorLength,
+        });
       }
     }
   }
-  const drawn = new Set(
-    limitDrawnTargets(candidates.map(({ target }) => target)),
-  );
-  return candidates.filter(({ target }) => drawn.has(target));
+  return mappedTargets;
 }

@@ -7,9 +7,11 @@ import {
   buildPointFeature,
 } from '../../../shared/utils/geoJson';
 import {
+  DOT_DIAMETER,
   getSymbolKind,
   getTargetTone,
   getVectorLengthNm,
+  getVectorOpacity,
   SYMBOL_STYLES,
 } from '../../traffic/utils/targetAppearance';
 import { getIconName } from './iconNames';
@@ -21,7 +23,18 @@ const VECTOR_LAYERS: MapLayer[] = [
   {
     id: 'vector',
     type: 'line',
-    style: { lineColor: ['get', 'color'], lineWidth: 2 },
+    style: {
+      lineColor: ['get', 'color'],
+      lineWidth: 2,
+      lineOpacity: ['get', 'opacity'],
+    },
+  },
+];
+const DOT_LAYERS: MapLayer[] = [
+  {
+    id: 'dot',
+    type: 'circle',
+    style: { circleColor: ['get', 'color'], circleRadius: DOT_DIAMETER / 2 },
   },
 ];
 const UPRIGHT_ICON_LAYERS: MapLayer[] = [
@@ -46,6 +59,20 @@ const SELECTION_LAYERS: MapLayer[] = [
     },
   },
 ];
+
+export function buildDotSource(
+  dots: MappedTarget[],
+  { colors }: Theme,
+): MapSource {
+  const features = dots.map(({ target, position }) =>
+    buildPointFeature(position, { color: colors[getTargetTone(target)] }),
+  );
+  return {
+    id: 'dots',
+    data: buildFeatureCollection(features),
+    layers: DOT_LAYERS,
+  };
+}
 
 /** Vectors and symbols. `mappedTargets` is in order of urgency, and the most urgent is drawn on top. */
 export function buildTargetSources(
@@ -81,7 +108,12 @@ export function buildTargetSources(
     if (lengthNm > 0) {
       const end = computeDestination(position, trackDeg, lengthNm);
       const color = colors[getTargetTone(target)];
-      vectors.push(buildLineFeature([position, end], { color }));
+      vectors.push(
+        buildLineFeature([position, end], {
+          color,
+          opacity: getVectorOpacity(target),
+        }),
+      );
     }
   }
   return [

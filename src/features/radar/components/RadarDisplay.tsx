@@ -11,16 +11,18 @@ import { useOwnShipStore } from '../../../store/ownShipStore';
 import { useSetting } from '../../../store/settingsStore';
 import type { Target } from '../../../store/trafficStore';
 import { SymbolPath } from '../../traffic/components/TargetSymbol';
-import { buildSquare } from '../../traffic/utils/screenGeometry';
 import { OWN_SHIP_PATH } from '../../traffic/utils/targetAppearance';
-import { listCornerBoxes } from '../utils/radarLayout';
-import { COMPASS_BAND_WIDTH, CompassLetters } from './CompassLetters';
+import {
+  COMPASS_BAND_WIDTH,
+  computeRingLabelBox,
+  listCompassBoxes,
+  listCornerBoxes,
+  OWN_SHIP_BOX,
+} from '../utils/radarLayout';
+import { CompassLetters } from './CompassLetters';
 import { RadarFace } from './RadarFace';
 import { RadarSweep } from './RadarSweep';
 import { RadarTargets } from './RadarTargets';
-
-const OWN_SHIP_BOX = buildSquare({ x: 0, y: 0 }, 30);
-const RING_LABEL_SIZE = { width: 52, height: 20 };
 
 interface RadarDisplayProps {
   size: Size;
@@ -47,15 +49,8 @@ export function RadarDisplay({
   const radius = Math.min(size.width, size.height) / 2 - COMPASS_BAND_WIDTH;
   const view = { rangeNm, radius, upDeg: ownShip?.trackDeg ?? offsetDeg };
   const cautionRadius = (cautionNm / rangeNm) * radius;
-  const ringLabelBox = {
-    ...RING_LABEL_SIZE,
-    x: 0,
-    y:
-      Math.max(cautionRadius, OWN_SHIP_BOX.height / 2) +
-      RING_LABEL_SIZE.height / 2,
-  };
-  const hasRingLabel =
-    ownShip !== null && ringLabelBox.y + RING_LABEL_SIZE.height < radius;
+  const ringLabelBox = ownShip && computeRingLabelBox(cautionRadius, radius);
+  const compassBoxes = listCompassBoxes(radius, offsetDeg - view.upDeg);
 
   return (
     <View style={[styles.display, size, !ownShip && styles.dimmed]}>
@@ -66,8 +61,8 @@ export function RadarDisplay({
         activeLevel={targets[0]?.alertLevel ?? 'none'}
       />
       {ownShip && <RadarSweep radius={radius} />}
-      {ownShip && <CompassLetters view={view} />}
-      {hasRingLabel && (
+      {ownShip && <CompassLetters key={radius} boxes={compassBoxes} />}
+      {ringLabelBox && (
         <AppText
           variant="fixed"
           tone="caution"
@@ -86,7 +81,7 @@ export function RadarDisplay({
           stroke={colors.background}
         />
       </View>
-      {/* A new key makes targets jump with the rings in place of gliding after them. */}
+      {/* A new key makes targets jump with the rings instead of gliding after them. */}
       <RadarTargets
         key={`${rangeNm}:${radius}`}
         targets={targets}
@@ -94,8 +89,9 @@ export function RadarDisplay({
         size={size}
         obstacles={[
           OWN_SHIP_BOX,
+          ...compassBoxes,
           ...listCornerBoxes(size),
-          ...(hasRingLabel ? [ringLabelBox] : []),
+          ...(ringLabelBox ? [ringLabelBox] : []),
         ]}
         {...selection}
       />

@@ -6,26 +6,29 @@ import { useTheme } from '../../../shared/theme/theme';
 import { TargetSymbol } from '../../traffic/components/TargetSymbol';
 import type { OwnShipReference } from '../../traffic/hooks/useOwnShipReference';
 import type { LabelPlacement } from '../../traffic/utils/placeLabels';
+import { buildScreenReaderButtonProps } from '../../traffic/utils/screenReaderButton';
 import {
   getSymbolKind,
   getTargetTone,
+  getVectorOpacity,
   type PlottedTarget,
 } from '../../traffic/utils/targetAppearance';
+import { buildLabelContent } from '../../traffic/utils/targetLabel';
 import { describeTarget } from '../../traffic/utils/targetText';
 import { GlidingView } from './GlidingView';
 import { TargetLabel } from './TargetLabel';
-
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+import { TrackVector } from './TrackVector';
 
 interface RadarTargetProps {
   plotted: PlottedTarget;
   placement: LabelPlacement | undefined;
   ownShip: OwnShipReference;
   isSelected: boolean;
-  /** Called by a screen reader. The display handles touches, to pick the nearest target. */
+  /** Called by a screen reader. */
   onActivate(icaoHex: string): void;
 }
 
+/** Its parts are memoised and get whole dp and degrees, so that most ticks only move it. */
 export function RadarTarget({
   plotted,
   placement,
@@ -35,7 +38,9 @@ export function RadarTarget({
 }: RadarTargetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { target, x, y, rotationDeg, vectorLength } = plotted;
+  const { target, x, y } = plotted;
+  const rotationDeg =
+    plotted.rotationDeg === null ? null : Math.round(plotted.rotationDeg);
   const color = colors[getTargetTone(target)];
   const ringSize = 2 * Math.hypot(x, y);
 
@@ -55,31 +60,20 @@ export function RadarTarget({
         y={y}
         size={TOUCH_SIZES.flight}
         testID={`radar-target-${target.icaoHex}`}
-        accessible
-        role="button"
-        aria-label={t('radar.symbol', {
-          description: describeTarget(target, ownShip),
-        })}
-        accessibilityActions={ACTIVATE_ACTIONS}
-        onAccessibilityAction={() => onActivate(target.icaoHex)}
+        {...buildScreenReaderButtonProps(
+          t('radar.symbol', { description: describeTarget(target, ownShip) }),
+          () => onActivate(target.icaoHex),
+        )}
       >
         {isSelected && (
           <View style={[styles.selection, { borderColor: colors.text }]} />
         )}
-        {vectorLength > 0 && (
-          <View
-            testID="track-vector"
-            style={[
-              styles.vector,
-              {
-                height: vectorLength,
-                backgroundColor: color,
-                transform: [
-                  { rotate: `${rotationDeg}deg` },
-                  { translateY: -vectorLength / 2 },
-                ],
-              },
-            ]}
+        {rotationDeg !== null && plotted.vectorLength > 0 && (
+          <TrackVector
+            length={Math.ceil(plotted.vectorLength)}
+            rotationDeg={rotationDeg}
+            color={color}
+            opacity={getVectorOpacity(target)}
           />
         )}
         {target.kind !== 'bearingless' && (
@@ -90,9 +84,12 @@ export function RadarTarget({
         )}
         {placement && (
           <TargetLabel
-            plotted={plotted}
-            placement={placement}
-            isApproximate={ownShip.isAltitudeApproximate}
+            {...buildLabelContent(target, ownShip.isAltitudeApproximate)}
+            left={Math.round(placement.box.x - x - placement.box.width / 2)}
+            top={Math.round(placement.box.y - y - placement.box.height / 2)}
+            width={placement.box.width}
+            sideX={placement.side.x}
+            hasName={placement.hasName}
           />
         )}
       </GlidingView>
@@ -110,5 +107,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderStyle: 'dashed',
   },
-  vector: { position: 'absolute', width: 2, borderRadius: 1 },
 });

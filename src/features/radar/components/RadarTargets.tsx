@@ -3,11 +3,11 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { Target } from '../../../store/trafficStore';
-import { useLabelPlacements } from '../../traffic/hooks/useLabelPlacements';
 import { useOwnShipReference } from '../../traffic/hooks/useOwnShipReference';
-import { findTappedTarget } from '../../traffic/utils/findTappedTarget';
+import { useTargetLayout } from '../../traffic/hooks/useTargetLayout';
 import type { Box } from '../../traffic/utils/screenGeometry';
 import { plotTarget, type RadarView } from '../utils/radarGeometry';
+import { RadarDots } from './RadarDots';
 import { RadarTarget } from './RadarTarget';
 
 interface RadarTargetsProps {
@@ -31,31 +31,29 @@ export function RadarTargets({
   onSelect,
 }: RadarTargetsProps) {
   const ownShip = useOwnShipReference();
-  const plottedTargets = targets.map(target => plotTarget(target, view));
-  const labels = useLabelPlacements(
-    plottedTargets,
-    { bounds: { x: 0, y: 0, ...size }, obstacles },
-    ownShip.isAltitudeApproximate,
+  const { symbols, dots, labels, findTargetAt } = useTargetLayout(
+    targets.map(target => plotTarget(target, view)),
+    {
+      bounds: { x: 0, y: 0, ...size },
+      obstacles,
+      selectedIcaoHex,
+      isAltitudeApproximate: ownShip.isAltitudeApproximate,
+    },
   );
 
   const tap = useTapGesture({
     testID: 'radar-tap',
     disableReanimated: true,
     onActivate: ({ x, y }) =>
-      onSelect(
-        findTappedTarget(
-          { x: x - size.width / 2, y: y - size.height / 2 },
-          plottedTargets,
-          labels,
-        ),
-      ),
+      onSelect(findTargetAt({ x: x - size.width / 2, y: y - size.height / 2 })),
   });
 
   return (
     <GestureDetector gesture={tap}>
       <View collapsable={false} style={[styles.layer, size]}>
+        {dots.length > 0 && <RadarDots dots={dots} size={size} />}
         {/* The most urgent target is drawn last, on top. */}
-        {[...plottedTargets].reverse().map(plotted => (
+        {[...symbols].reverse().map(plotted => (
           <RadarTarget
             key={plotted.target.icaoHex}
             plotted={plotted}

@@ -5,8 +5,9 @@ import { useLayout } from '../../../shared/hooks/useLayout';
 import { useMeasuredSize } from '../../../shared/hooks/useMeasuredSize';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
+import { useSetting } from '../../../store/settingsStore';
 import { useTrafficStore } from '../../../store/trafficStore';
-import { DEFAULT_RANGE_NM, selectRadarTargets } from '../utils/radarGeometry';
+import { getInitialRangeNm, selectRadarTargets } from '../utils/radarGeometry';
 import {
   computeLandscapeDisplaySize,
   computePortraitDisplaySize,
@@ -30,7 +31,8 @@ export function RadarWithList({
 }: RadarWithListProps) {
   const { isLandscape } = useLayout();
   const [area, onLayout] = useMeasuredSize();
-  const [rangeNm, setRangeNm] = useState(DEFAULT_RANGE_NM);
+  const cautionNm = useSetting('cautionNm');
+  const [rangeNm, setRangeNm] = useState(getInitialRangeNm(cautionNm));
   const displayedTargets = useFocusedStore(
     useTrafficStore,
     state => state.displayedTargets,

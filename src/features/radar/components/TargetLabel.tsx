@@ -1,66 +1,71 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
 import { createStyles } from '../../../shared/theme/createStyles';
 import { AltitudeTag } from '../../traffic/components/AltitudeTag';
-import { getLabelLineHeight } from '../../traffic/utils/measureLabel';
-import type { LabelPlacement } from '../../traffic/utils/placeLabels';
-import type { PlottedTarget } from '../../traffic/utils/targetAppearance';
-import { formatTargetName, getNameTone } from '../../traffic/utils/targetText';
+import {
+  getLabelLineHeight,
+  type LabelContent,
+} from '../../traffic/utils/targetLabel';
 
 /** Text hugs the symbol, by the side that the label is on: left, centre, right. */
 const ALIGNMENTS = ['flex-end', 'center', 'flex-start'] as const;
 
-/** Lets a line that is wider than its estimate overflow in place of wrapping. */
+/** Lets a line that is wider than its estimate overflow instead of wrapping. */
 const OVERFLOW_WIDTH = 40;
 
-interface TargetLabelProps {
-  plotted: PlottedTarget;
-  placement: LabelPlacement;
-  isApproximate: boolean;
+interface TargetLabelProps extends LabelContent {
+  /** The top left corner, from the centre of the parent, which is the centre of the symbol. */
+  left: number;
+  top: number;
+  width: number;
+  /** −1 left of the symbol, 0 above or below it, 1 right of it. */
+  sideX: number;
+  hasName: boolean;
 }
 
-/** Positioned from the centre of its parent, which is the centre of the symbol. */
-export function TargetLabel({
-  plotted,
-  placement,
-  isApproximate,
+function Label({
+  left,
+  top,
+  width,
+  sideX,
+  hasName,
+  name,
+  nameTone,
+  ...altitudeTag
 }: TargetLabelProps) {
   const styles = useStyles();
-  const { target } = plotted;
-  const { box, side, hasName } = placement;
-  const width = box.width + OVERFLOW_WIDTH;
   return (
     <View
       style={[
         styles.label,
         {
-          width,
-          marginLeft: Math.round(
-            box.x - plotted.x - width / 2 + (side.x * OVERFLOW_WIDTH) / 2,
-          ),
-          marginTop: Math.round(box.y - plotted.y - box.height / 2),
-          alignItems: ALIGNMENTS[side.x + 1],
+          width: width + OVERFLOW_WIDTH,
+          marginLeft: left + ((sideX - 1) * OVERFLOW_WIDTH) / 2,
+          marginTop: top,
+          alignItems: ALIGNMENTS[sideX + 1],
         },
       ]}
     >
       <AltitudeTag
-        target={target}
-        isApproximate={isApproximate}
+        {...altitudeTag}
         textStyle={[styles.halo, styles.altitude]}
       />
       {hasName && (
         <AppText
           weight="bold"
-          tone={getNameTone(target)}
+          tone={nameTone}
           style={[styles.halo, styles.name]}
         >
-          {formatTargetName(target)}
+          {name}
         </AppText>
       )}
     </View>
   );
 }
+
+export const TargetLabel = memo(Label);
 
 const useStyles = createStyles(({ colors, typography }) => ({
   label: { position: 'absolute', left: '50%', top: '50%' },

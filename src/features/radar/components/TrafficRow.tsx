@@ -12,10 +12,10 @@ import { AltitudeTag } from '../../traffic/components/AltitudeTag';
 import { TargetSymbol } from '../../traffic/components/TargetSymbol';
 import type { OwnShipReference } from '../../traffic/hooks/useOwnShipReference';
 import { getSymbolKind } from '../../traffic/utils/targetAppearance';
+import { buildLabelContent } from '../../traffic/utils/targetLabel';
 import {
   describeDirection,
   describeTarget,
-  formatTargetName,
 } from '../../traffic/utils/targetText';
 import { ROW_HEIGHT } from '../utils/radarLayout';
 
@@ -31,6 +31,7 @@ interface TrafficRowProps {
 export function TrafficRow({ target, ownShip, onPress }: TrafficRowProps) {
   const { t } = useTranslation();
   const { fontScale } = useTheme();
+  const content = buildLabelContent(target, ownShip.isAltitudeApproximate);
   return (
     <Touchable
       label={describeTarget(target, ownShip)}
@@ -43,7 +44,7 @@ export function TrafficRow({ target, ownShip, onPress }: TrafficRowProps) {
         rotationDeg={target.trackDeg === null ? null : 0}
       />
       <View style={styles.identity}>
-        <FittedText weight="bold">{formatTargetName(target)}</FittedText>
+        <FittedText weight="bold">{content.name}</FittedText>
         <AppText
           variant="chip"
           weight="semibold"
@@ -67,10 +68,7 @@ export function TrafficRow({ target, ownShip, onPress }: TrafficRowProps) {
           { minWidth: ALTITUDE_COLUMN_WIDTH * fontScale },
         ]}
       >
-        <AltitudeTag
-          target={target}
-          isApproximate={ownShip.isAltitudeApproximate}
-        />
+        <AltitudeTag {...content} />
       </View>
     </Touchable>
   );

@@ -6,12 +6,11 @@ import {
 import {
   getVectorLengthNm,
   isThreat,
-  limitDrawnTargets,
   type PlottedTarget,
 } from '../../traffic/utils/targetAppearance';
 
-export const RANGES_NM = [2, 5, 10, 20];
-export const DEFAULT_RANGE_NM = 5;
+const RANGES_NM = [2, 5, 10, 20];
+const MIN_INITIAL_RANGE_NM = 5;
 
 export interface RadarView {
   rangeNm: number;
@@ -19,6 +18,18 @@ export interface RadarView {
   radius: number;
   /** The true direction that points up. */
   upDeg: number;
+}
+
+/**
+ * The range at launch, which shows the caution ring with room around it. The
+ * last range is not restored: 2 NM left from the pattern would hide traffic on the next flight.
+ */
+export function getInitialRangeNm(cautionNm: number): number {
+  return (
+    RANGES_NM.find(
+      rangeNm => rangeNm >= MIN_INITIAL_RANGE_NM && rangeNm > cautionNm,
+    ) ?? Math.max(...RANGES_NM)
+  );
 }
 
 export function getNextRangeNm(rangeNm: number): number {
@@ -40,16 +51,21 @@ export function isWithinRange(
   return distanceNm !== null && distanceNm <= rangeNm;
 }
 
-/** Targets within the range, and threats at any distance, in order of urgency. */
+/**
+ * Targets within the range, and threats at any distance, in order of urgency.
+ * A shadow is always nearest, so it goes last, where it takes no aircraft's row or label position.
+ */
 export function selectRadarTargets(
   targets: Target[],
   rangeNm: number,
 ): Target[] {
-  return limitDrawnTargets(
-    targets.filter(
-      target => isWithinRange(target, rangeNm) || isThreat(target),
-    ),
+  const selected = targets.filter(
+    target => isWithinRange(target, rangeNm) || isThreat(target),
   );
+  return [
+    ...selected.filter(({ kind }) => kind !== 'shadow'),
+    ...selected.filter(({ kind }) => kind === 'shadow'),
+  ];
 }
 
 function computeLengthToRim(
@@ -75,5 +91,5 @@ export function plotTarget(target: Target, view: RadarView): PlottedTarget {
     (getVectorLengthNm(target) / view.rangeNm) * view.radius,
     computeLengthToRim(position, rotationDeg ?? 0, view.radius),
   );
-  return { ...position, target, rotationDeg, vectorLength };
+  return { x: position.x, y: position.y, target, rotationDeg, vectorLength };
 }

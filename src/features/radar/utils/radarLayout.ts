@@ -1,9 +1,21 @@
 import { SPACING, TOUCH_SIZES } from '../../../shared/theme/metrics';
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import { clampNumber } from '../../../shared/utils/math';
-import { buildSquare, type Box } from '../../traffic/utils/screenGeometry';
+import {
+  buildSquare,
+  convertPolarToPoint,
+  type Box,
+} from '../../traffic/utils/screenGeometry';
 
 export const ROW_HEIGHT = TOUCH_SIZES.flight;
+
+/** The width of the band outside the rim that the compass letters turn in. */
+export const COMPASS_BAND_WIDTH = 22;
+
+export const OWN_SHIP_BOX = buildSquare({ x: 0, y: 0 }, 30);
+const RING_LABEL_SIZE = { width: 52, height: 20 };
+/** The label of a smaller ring would lie among the nearest targets. */
+const MIN_LABELLED_RING_RADIUS = 20;
 
 /** Distance of the range and mute buttons from the sides of the display. */
 export const CORNER_INSET = SPACING.md;
@@ -42,6 +54,28 @@ export function computeLandscapeDisplaySize(area: Size): Size {
     ),
     height: area.height,
   };
+}
+
+/** North, east, south and west. `northDeg` is clockwise from up. */
+export function listCompassBoxes(radius: number, northDeg: number): Box[] {
+  return [0, 90, 180, 270].map(angleDeg =>
+    buildSquare(
+      convertPolarToPoint(northDeg + angleDeg, radius + COMPASS_BAND_WIDTH / 2),
+      COMPASS_BAND_WIDTH,
+    ),
+  );
+}
+
+/** Under the ring, or null if the ring is too small or too near the rim. */
+export function computeRingLabelBox(
+  ringRadius: number,
+  radius: number,
+): Box | null {
+  const y = ringRadius + RING_LABEL_SIZE.height / 2;
+  return ringRadius >= MIN_LABELLED_RING_RADIUS &&
+    y + RING_LABEL_SIZE.height < radius
+    ? { ...RING_LABEL_SIZE, x: 0, y }
+    : null;
 }
 
 /** The boxes of the two round buttons, from the centre of the display. */

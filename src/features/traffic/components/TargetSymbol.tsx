@@ -36,7 +36,7 @@ interface TargetSymbolProps {
   rotationDeg: number | null;
 }
 
-export function TargetSymbol({ kind, rotationDeg }: TargetSymbolProps) {
+function LayeredSymbol({ kind, rotationDeg }: TargetSymbolProps) {
   const { colors } = useTheme();
   const { tone, isOutline, frame, scale } = SYMBOL_STYLES[kind];
   const color = colors[tone];
@@ -68,6 +68,8 @@ export function TargetSymbol({ kind, rotationDeg }: TargetSymbolProps) {
     </View>
   );
 }
+
+export const TargetSymbol = memo(LayeredSymbol);
 
 const styles = StyleSheet.create({
   symbol: { width: SYMBOL_SIZE, height: SYMBOL_SIZE },

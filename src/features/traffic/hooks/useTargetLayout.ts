@@ -1,33 +1,72 @@
 import { useEffect, useRef } from 'react';
 
 import { useTheme } from '../../../shared/theme/theme';
-import { measureLabel } from '../utils/measureLabel';
+import { findTappedTarget } from '../utils/findTappedTarget';
 import {
   placeLabels,
   type LabelLayout,
   type LabelPlacements,
 } from '../utils/placeLabels';
+import type { Point } from '../utils/screenGeometry';
+import { selectSymbols } from '../utils/selectSymbols';
 import type { PlottedTarget } from '../utils/targetAppearance';
+import { buildLabelContent, measureLabel } from '../utils/targetLabel';
 
-/** Places the labels at each render, starting from their sides at the last commit. */
-export function useLabelPlacements(
-  plottedTargets: PlottedTarget[],
-  area: Pick<LabelLayout, 'bounds' | 'obstacles'>,
-  isApproximate: boolean,
-): LabelPlacements {
+interface TargetLayoutOptions
+  extends Pick<LabelLayout, 'bounds' | 'obstacles'> {
+  selectedIcaoHex: string | null;
+  isAltitudeApproximate: boolean;
+}
+
+/**
+ * The symbols, dots and labels of a traffic display. `plottedTargets` is in
+ * order of urgency. Each layout starts from the last committed one, for stability.
+ */
+export function useTargetLayout<Plotted extends PlottedTarget>(
+  plottedTargets: Plotted[],
+  {
+    bounds,
+    obstacles,
+    selectedIcaoHex,
+    isAltitudeApproximate,
+  }: TargetLayoutOptions,
+) {
   const { typography } = useTheme();
-  const previousRef = useRef<LabelPlacements>(new Map());
-  const placements = placeLabels(
+  const previousIcaoHexesRef = useRef(new Set<string>());
+  const previousLabelsRef = useRef<LabelPlacements>(new Map());
+
+  const { symbols, dots } = selectSymbols(
     plottedTargets,
+    selectedIcaoHex,
+    previousIcaoHexesRef.current,
+  );
+  const labels = placeLabels(
+    symbols,
     {
-      ...area,
+      bounds,
+      obstacles,
       measureLabel: (target, hasName) =>
-        measureLabel(target, hasName, isApproximate, typography),
+        measureLabel(
+          buildLabelContent(target, isAltitudeApproximate),
+          hasName,
+          typography,
+        ),
     },
-    previousRef.current,
+    previousLabelsRef.current,
   );
   useEffect(() => {
-    previousRef.current = placements;
+    previousIcaoHexesRef.current = new Set(
+      symbols.map(({ target }) => target.icaoHex),
+    );
+    previousLabelsRef.current = labels;
   });
-  return placements;
+
+  return {
+    symbols,
+    dots,
+    labels,
+    findTargetAt: (tap: Point) =>
+      findTappedTarget(tap, symbols, labels) ??
+      findTappedTarget(tap, dots, labels),
+  };
 }

@@ -1,11 +1,11 @@
 import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { Target } from '../../../store/trafficStore';
 import {
-  areOverlapping,
   buildSquare,
   convertPolarToPoint,
   isCrossedByLine,
   isInside,
+  isOverlappingAny,
   type Box,
   type Point,
 } from './screenGeometry';
@@ -18,8 +18,9 @@ import {
 } from './targetAppearance';
 import { describeEmergency } from './targetText';
 
-/** With more targets than this, names are dropped. */
+/** Names are dropped above this many targets, unless each still has `MIN_AREA_PER_NAME`, in dp². */
 const MAX_NAMED_TARGET_COUNT = 10;
+const MIN_AREA_PER_NAME = 160 * 160;
 const UNFRAMED_SYMBOL_SIZE = 22;
 const LABEL_GAP = 2;
 
@@ -83,15 +84,16 @@ function listCandidates(
   sides: Point[],
   layout: LabelLayout,
 ): LabelPlacement[] {
-  const size = layout.measureLabel(plotted.target, hasName);
+  const { width, height } = layout.measureLabel(plotted.target, hasName);
   const clearance = getSymbolBox(plotted).width / 2 + LABEL_GAP;
   return sides.map(side => ({
     side,
     hasName,
     box: {
-      ...size,
-      x: plotted.x + side.x * (clearance + size.width / 2),
-      y: plotted.y + side.y * (clearance + size.height / 2),
+      width,
+      height,
+      x: plotted.x + side.x * (clearance + width / 2),
+      y: plotted.y + side.y * (clearance + height / 2),
     },
   }));
 }
@@ -99,7 +101,7 @@ function listCandidates(
 /**
  * Gives each target, in order of urgency, the first free side of its symbol.
  * A label keeps its previous side while that is free, so that it does not flicker.
- * A threat is always labelled, if need be over a less urgent target.
+ * A threat is always labelled, if need be over another symbol or its own vector.
  */
 export function placeLabels(
   plottedTargets: PlottedTarget[],
@@ -109,7 +111,10 @@ export function placeLabels(
   const placements: LabelPlacements = new Map();
   const symbolBoxes = plottedTargets.map(getSymbolBox);
   const takenBoxes = [...layout.obstacles];
-  const isCrowded = plottedTargets.length > MAX_NAMED_TARGET_COUNT;
+  const { width, height } = layout.bounds;
+  const isCrowded =
+    plottedTargets.length >
+    Math.max(MAX_NAMED_TARGET_COUNT, (width * height) / MIN_AREA_PER_NAME);
 
   for (const plotted of plottedTargets) {
     const { target, rotationDeg, vectorLength } = plotted;
@@ -122,17 +127,18 @@ export function placeLabels(
     const candidates = listNameOptions(target, isCrowded)
       .flatMap(hasName => listCandidates(plotted, hasName, sides, layout))
       .filter(({ box }) => isInside(box, layout.bounds));
-    const clearCandidates = candidates.filter(
-      ({ box }) =>
-        !isCrossedByLine(box, plotted, vector) &&
-        !takenBoxes.some(taken => areOverlapping(box, taken)),
+    const available = candidates.filter(
+      ({ box }) => !isOverlappingAny(box, takenBoxes),
     );
-    const freeCandidate = clearCandidates.find(
-      ({ box }) => !symbolBoxes.some(symbol => areOverlapping(box, symbol)),
+    const offVector = available.filter(
+      ({ box }) => !isCrossedByLine(box, plotted, vector),
+    );
+    const free = offVector.find(
+      ({ box }) => !isOverlappingAny(box, symbolBoxes),
     );
     const placement = isAlwaysNamed(target)
-      ? freeCandidate ?? clearCandidates.at(0) ?? candidates.at(0)
-      : freeCandidate;
+      ? free ?? offVector.at(0) ?? available.at(0) ?? candidates.at(0)
+      : free;
     if (placement) {
       placements.set(target.icaoHex, placement);
       takenBoxes.push(placement.box);

@@ -29,6 +29,10 @@ export function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
+export function isOverlappingAny(box: Box, others: Box[]): boolean {
+  return others.some(other => areOverlapping(box, other));
+}
+
 export function isInside(inner: Box, outer: Box): boolean {
   return (
     2 * Math.abs(inner.x - outer.x) + inner.width <= outer.width &&

@@ -15,8 +15,8 @@ export const FRAME_PATHS = {
 export const OWN_SHIP_PATH =
   'M0 -14 q2.4 0 2.4 4.5 v3.5 l12.6 1.6 v4 l-12.8 1.2 l-0.8 8 l4.6 1.4 v2.8 h-12 v-2.8 l4.6 -1.4 l-0.8 -8 l-12.8 -1.2 v-4 l12.6 -1.6 v-3.5 q0 -4.5 2.4 -4.5Z';
 
+export const DOT_DIAMETER = 4;
 const VECTOR_DURATION_HOURS = 1 / 60;
-const MAX_SYMBOL_COUNT = 40;
 
 interface SymbolStyle {
   tone: ColorName;
@@ -73,9 +73,7 @@ export function getVectorLengthNm(target: Target): number {
   return (target.gsKt ?? 0) * VECTOR_DURATION_HOURS;
 }
 
-/** Keeps the first 40 of `targets`, which are in order of urgency, and every threat. */
-export function limitDrawnTargets(targets: Target[]): Target[] {
-  return targets.filter(
-    (target, index) => index < MAX_SYMBOL_COUNT || isThreat(target),
-  );
+/** The vectors of ordinary traffic are faint, so that threats and labels stand out from them. */
+export function getVectorOpacity(target: Target): number {
+  return isThreat(target) ? 1 : 0.6;
 }

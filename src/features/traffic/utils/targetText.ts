@@ -1,18 +1,11 @@
 import { i18n } from '../../../i18n';
 import type { ENGLISH } from '../../../i18n/en';
-import type { ColorName } from '../../../shared/theme/colors';
 import { computeClockPosition } from '../../../shared/utils/angles';
-import {
-  formatAltitudeHundreds,
-  formatDistanceNm,
-  formatNumber,
-} from '../../../shared/utils/format';
+import { formatDistanceNm, formatNumber } from '../../../shared/utils/format';
 import { roundToStep } from '../../../shared/utils/math';
 import type { Target } from '../../../store/trafficStore';
 import { getThreatLevel } from './alertLevel';
-import { getSymbolKind } from './targetAppearance';
 
-const TREND_THRESHOLD_FPM = 500;
 const COMPASS_POINTS = ['0', '1', '2', '3', '4', '5', '6', '7'] as const;
 
 type Catalogue = typeof ENGLISH.traffic;
@@ -57,26 +50,6 @@ export function getApproximationPrefix(isApproximate: boolean): string {
   return isApproximate ? '~' : '';
 }
 
-export function getVerticalTrend({
-  vsFpm,
-  stale,
-}: Target): 'up' | 'down' | null {
-  if (stale || vsFpm === null || Math.abs(vsFpm) < TREND_THRESHOLD_FPM) {
-    return null;
-  }
-  return vsFpm > 0 ? 'up' : 'down';
-}
-
-/** "+05" or "~−12"; dashes when the relative altitude is unknown. */
-export function formatAltitudeTag(
-  { relAltFt }: Target,
-  isApproximate: boolean,
-): string {
-  return relAltFt === null
-    ? formatNumber(null)
-    : getApproximationPrefix(isApproximate) + formatAltitudeHundreds(relAltFt);
-}
-
 export function describeEmergency({ emergencyCode }: Target): string | null {
   const key = EMERGENCY_KEYS[emergencyCode];
   return key ? i18n.t(`traffic.emergency.${key}`) : null;
@@ -86,23 +59,6 @@ export function describeCategory({ emitterCategory }: Target): string {
   return i18n.t(
     `traffic.category.${CATEGORY_KEYS[emitterCategory] ?? 'unknown'}`,
   );
-}
-
-/** The name beside a symbol. */
-export function formatTargetName(target: Target): string {
-  if (target.kind === 'shadow') {
-    return i18n.t('traffic.status.shadow');
-  }
-  return describeEmergency(target)
-    ? `${target.label} ${i18n.t('traffic.emergencyTag')}`
-    : target.label;
-}
-
-export function getNameTone(target: Target): ColorName {
-  if (describeEmergency(target)) {
-    return 'warning';
-  }
-  return getSymbolKind(target) === 'inactive' ? 'stale' : 'text';
 }
 
 /** The alert level, or why the target is drawn differently; null for ordinary traffic. */
