@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/IconButton';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useLoggerStore } from '../../../store/loggerStore';
-import { ShareFlightButton } from '../../sharing/components/ShareFlightButton';
 import { useLogbookService } from '../hooks/useLogbookService';
 import type { Flight, TrackSample } from '../utils/flight';
 import { describeRoute, formatLocalTime } from '../utils/flightText';
 import { ConfirmChangeDialog } from './ConfirmChangeDialog';
+import { ShareFlightButton } from './ShareFlightButton';
 
 interface FlightActionsProps {
   flight: Flight;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Screen } from '../../../shared/components/Screen';
 import { TabHeader } from '../../../shared/components/TabHeader';
-import { ShareLogbookButton } from '../../sharing/components/ShareLogbookButton';
 import { FlightList } from '../components/FlightList';
 import {
   QueryPlaceholder,
   RefreshErrorNotice,
 } from '../components/QueryStates';
+import { ShareLogbookButton } from '../components/ShareLogbookButton';
 import { TotalsRow } from '../components/TotalsRow';
 import { WriteErrorNotice } from '../components/WriteErrorNotice';
 import { useLogbookQuery } from '../hooks/useFocusedQuery';
@@ -36,9 +36,7 @@ export function LogbookScreen() {
   return (
     <Screen>
       <TabHeader title={t('logbook.title')}>
-        {hasFlights && (
-          <ShareLogbookButton readLogbook={() => logbook.readLogbook()} />
-        )}
+        {hasFlights && <ShareLogbookButton />}
       </TabHeader>
       {data ? (
         <FlightList

@@ -5,7 +5,7 @@ import { parse as parseCsv } from 'csv-parse/sync';
 import {
   shareFlight,
   shareLogbook,
-} from '../../../src/features/sharing/services/shareExports';
+} from '../../../src/features/logbook/services/shareExports';
 import { buildBackupFlight } from '../../support/backupFiles';
 import { createTestPlatform } from '../../support/startTestServices';
 

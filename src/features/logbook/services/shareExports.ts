@@ -2,14 +2,10 @@ import { format as formatDate } from 'date-fns/format';
 
 import type { ServicePlatform } from '../../../platform/platform';
 import { shareTextFile } from '../../../shared/utils/shareTextFile';
-import type {
-  Flight,
-  FlightSummary,
-  TrackSample,
-} from '../../logbook/utils/flight';
-import { generateCsv } from '../utils/generateCsv';
-import { generateGpx } from '../utils/generateGpx';
-import { generateKml } from '../utils/generateKml';
+import type { Flight, FlightSummary, TrackSample } from '../utils/flight';
+import { generateCsv } from '../utils/exports/generateCsv';
+import { generateGpx } from '../utils/exports/generateGpx';
+import { generateKml } from '../utils/exports/generateKml';
 
 const MIME_TYPES = {
   gpx: 'application/gpx+xml',

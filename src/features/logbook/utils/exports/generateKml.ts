@@ -1,4 +1,4 @@
-import type { Flight, TrackSample } from '../../logbook/utils/flight';
+import type { Flight, TrackSample } from '../flight';
 import {
   formatDecimalDegrees,
   formatFlightName,

@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
-import { MS_PER_HOUR } from '../../../shared/utils/units';
-import type { FlightSummary } from '../../logbook/utils/flight';
+import { MS_PER_HOUR } from '../../../../shared/utils/units';
+import type { FlightSummary } from '../flight';
 import { formatUtcDate, formatUtcTime } from './exportValues';
 import { mapBatches } from './mapBatches';
 

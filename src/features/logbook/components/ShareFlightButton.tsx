@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../../shared/hooks/usePlatform';
-import type { Flight, TrackSample } from '../../logbook/utils/flight';
+import type { Flight, TrackSample } from '../utils/flight';
 import { shareFlight } from '../services/shareExports';
 import { ShareButton } from './ShareButton';
 
@@ -16,8 +16,8 @@ export function ShareFlightButton({ flight, points }: ShareFlightButtonProps) {
   const platform = usePlatform();
   return (
     <ShareButton
-      label={t('backup.share.flight')}
-      message={t('backup.share.flightMessage')}
+      label={t('logbook.share.flight')}
+      message={t('logbook.share.flightMessage')}
       formats={['gpx', 'kml']}
       onShare={format => shareFlight(platform, format, flight, points)}
     />

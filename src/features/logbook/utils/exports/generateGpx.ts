@@ -1,5 +1,5 @@
-import { i18n } from '../../../i18n';
-import type { Flight, TrackSample } from '../../logbook/utils/flight';
+import { i18n } from '../../../../i18n';
+import type { Flight, TrackSample } from '../flight';
 import {
   formatDecimalDegrees,
   formatFlightName,

@@ -1,6 +1,6 @@
-import { formatCoordinates } from '../../../shared/utils/format';
-import { METERS_PER_FOOT } from '../../../shared/utils/units';
-import type { Flight } from '../../logbook/utils/flight';
+import { formatCoordinates } from '../../../../shared/utils/format';
+import { METERS_PER_FOOT } from '../../../../shared/utils/units';
+import type { Flight } from '../flight';
 
 /** JavaScript writes smaller numbers with an exponent, which `xsd:decimal` forbids. */
 const MIN_PLAIN_DECIMAL = 1e-6;

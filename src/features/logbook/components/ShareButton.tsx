@@ -56,8 +56,8 @@ export function ShareButton<Format extends ExportFormat>({
       <ListRow
         key={format}
         icon={FORMAT_ICONS[format]}
-        label={t(`backup.share.${formatKey}`)}
-        description={t(`backup.share.${formatKey}Description`)}
+        label={t(`logbook.share.${formatKey}`)}
+        description={t(`logbook.share.${formatKey}Description`)}
         accessory={format === busyFormat ? <ActivityIndicator /> : undefined}
         disabled={isBusy}
         onPress={() => shareFormat(format)}
@@ -78,8 +78,8 @@ export function ShareButton<Format extends ExportFormat>({
             <Notice
               icon="alert-circle-outline"
               tone="warning"
-              title={t('backup.share.failed')}
-              message={t('backup.share.failedMessage')}
+              title={t('logbook.share.failed')}
+              message={t('logbook.share.failedMessage')}
             />
           )}
           <RowGroup>{formats.map(renderFormat)}</RowGroup>
