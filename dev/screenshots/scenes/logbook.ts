@@ -197,6 +197,11 @@ export const SCENES: Record<string, Scene> = {
     fillField('Landings', '1.5'),
     pressControl('Save'),
   ),
+  'logbook-edit-unsaved': createScene(
+    ...OPEN_EDIT_STEPS,
+    fillField('Arrival', 'Napa County'),
+    pressControl('Back'),
+  ),
   'logbook-edit-failed': createScene(
     ...OPEN_EDIT_STEPS,
     fillField('Arrival', 'Napa County'),

@@ -9,6 +9,7 @@ import { FieldError } from '../../../shared/components/FieldError';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { UnsavedChangesGuard } from '../../../shared/components/UnsavedChangesGuard';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useLogbookService } from '../hooks/useLogbookService';
 import type { Flight, FlightEdits } from '../utils/flight';
@@ -21,6 +22,7 @@ import { formatEndpointPosition } from '../utils/flightText';
 export function FlightForm({ flight }: { flight: Flight }) {
   const { t } = useTranslation();
   const logbook = useLogbookService();
+  const { isLandscape } = useLayout();
   const [defaultValues] = useState(() => buildFlightFormValues(flight));
   const [schema] = useState(() => buildFlightFormSchema(defaultValues));
   const [status, setStatus] = useState<'editing' | 'saved' | 'failed'>(
@@ -62,17 +64,20 @@ export function FlightForm({ flight }: { flight: Flight }) {
           </>
         }
       >
-        {(['dep', 'arr'] as const).map(endpoint => (
-          <FormTextField
-            key={endpoint}
-            control={control}
-            name={`${endpoint}Label`}
-            label={t(`logbook.endpoint.${endpoint}`)}
-            placeholder={t('logbook.edit.labelPlaceholder')}
-            hint={formatEndpointPosition(flight, endpoint)}
-            isProminent
-          />
-        ))}
+        <View style={isLandscape ? styles.row : styles.stack}>
+          {(['dep', 'arr'] as const).map(endpoint => (
+            <FormTextField
+              key={endpoint}
+              control={control}
+              name={`${endpoint}Label`}
+              label={t(`logbook.endpoint.${endpoint}`)}
+              placeholder={t('logbook.edit.labelPlaceholder')}
+              hint={formatEndpointPosition(flight, endpoint)}
+              isProminent
+              containerStyle={isLandscape ? styles.column : undefined}
+            />
+          ))}
+        </View>
         <View style={styles.row}>
           <FormTextField
             control={control}
@@ -107,5 +112,6 @@ export function FlightForm({ flight }: { flight: Flight }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
+  stack: { gap: SPACING.md },
   column: { flex: 1 },
 });
