@@ -19,7 +19,7 @@ const MIN_PUBLISH_INTERVAL_MS = 2000;
 const MIN_SAVE_INTERVAL_MS = 10_000;
 const EXPIRY_INTERVAL_MS = 10_000;
 
-export interface WeatherService extends Service {
+interface WeatherService extends Service {
   /** Decodes and saves all that is pending, then resolves with every row of the database. */
   readStoredReports(): Promise<WeatherReport[]>;
 }

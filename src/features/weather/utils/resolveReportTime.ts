@@ -1,5 +1,5 @@
 /** A UTC time as reports write it, with no month or year. */
-export interface ReportTime {
+interface ReportTime {
   day: number;
   /** 24 is the end of `day`. */
   hour: number;
