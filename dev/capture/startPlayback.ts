@@ -23,7 +23,10 @@ export function startPlayback(
     if (next.done) {
       onEnd?.();
     } else {
-      cancelTimer = clock.scheduleTimeout(deliverDueEvents, Math.ceil(next.value.t - elapsedMs));
+      cancelTimer = clock.scheduleTimeout(
+        deliverDueEvents,
+        Math.ceil(next.value.t - elapsedMs),
+      );
     }
   }
 

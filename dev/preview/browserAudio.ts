@@ -6,11 +6,17 @@ import warningUrl from '../../src/shared/assets/sounds/tone_warning.wav?url';
 function showSoundHint() {
   const hint = document.querySelector('#sound-hint') as HTMLElement;
   hint.hidden = false;
-  addEventListener('pointerdown', () => (hint.hidden = true), { once: true, capture: true });
+  addEventListener('pointerdown', () => (hint.hidden = true), {
+    once: true,
+    capture: true,
+  });
 }
 
 export function createBrowserTonePlayer(): TonePlayer {
-  const players = { caution: new Audio(cautionUrl), warning: new Audio(warningUrl) };
+  const players = {
+    caution: new Audio(cautionUrl),
+    warning: new Audio(warningUrl),
+  };
   return {
     playTone(tone) {
       players[tone].currentTime = 0;
@@ -21,7 +27,9 @@ export function createBrowserTonePlayer(): TonePlayer {
 
 /** A remote voice would send the text to a server. */
 function findLocalVoice() {
-  return speechSynthesis.getVoices().find(voice => voice.localService && voice.lang.startsWith('en'));
+  return speechSynthesis
+    .getVoices()
+    .find(voice => voice.localService && voice.lang.startsWith('en'));
 }
 
 export function createBrowserSpeech(): SpeechSynthesizer {
@@ -36,7 +44,11 @@ export function createBrowserSpeech(): SpeechSynthesizer {
       }
       await new Promise(resolve =>
         speechSynthesis.speak(
-          Object.assign(new SpeechSynthesisUtterance(text), { voice, onend: resolve, onerror: resolve }),
+          Object.assign(new SpeechSynthesisUtterance(text), {
+            voice,
+            onend: resolve,
+            onerror: resolve,
+          }),
         ),
       );
     },

@@ -1,7 +1,12 @@
 import { parseArgs } from 'node:util';
 
 import { runCommand } from '../runCommand';
-import { SCENARIO_HELP, selectEventSource, SOURCE_HELP, SOURCE_OPTIONS } from './eventSource';
+import {
+  SCENARIO_HELP,
+  selectEventSource,
+  SOURCE_HELP,
+  SOURCE_OPTIONS,
+} from './eventSource';
 import { DEFAULT_UDP_PORT, LOOPBACK_HOST, parsePort, sendEvents } from './udp';
 
 const USAGE = `Usage: npm run simulator -- [OPTIONS]
@@ -29,6 +34,8 @@ runCommand(async () => {
   }
   const port = parsePort('--port', options.port);
   const source = selectEventSource(options);
-  console.log(`Sending ${source.label} to ${options.host}:${port}. Ctrl+C stops it.`);
+  console.log(
+    `Sending ${source.label} to ${options.host}:${port}. Ctrl+C stops it.`,
+  );
   await sendEvents(source, { host: options.host, port });
 });

@@ -11,17 +11,32 @@ export interface Motion extends LatLon {
 }
 
 /** `motion` after `durationSec` at constant velocity. A negative duration goes back in time. */
-export function projectMotion<State extends Motion>(motion: State, durationSec: number): State {
+export function projectMotion<State extends Motion>(
+  motion: State,
+  durationSec: number,
+): State {
   return {
     ...motion,
-    ...computeDestination(motion, motion.trackDeg, (motion.gsKt * durationSec) / SECONDS_PER_HOUR),
+    ...computeDestination(
+      motion,
+      motion.trackDeg,
+      (motion.gsKt * durationSec) / SECONDS_PER_HOUR,
+    ),
     altFt: motion.altFt + (motion.vsFpm * durationSec) / 60,
   };
 }
 
 /** The position `distanceNm` from `origin`, `relativeBearingDeg` to the right of its track. */
-export function computeRelativePosition(origin: Motion, relativeBearingDeg: number, distanceNm: number): LatLon {
-  return computeDestination(origin, origin.trackDeg + relativeBearingDeg, distanceNm);
+export function computeRelativePosition(
+  origin: Motion,
+  relativeBearingDeg: number,
+  distanceNm: number,
+): LatLon {
+  return computeDestination(
+    origin,
+    origin.trackDeg + relativeBearingDeg,
+    distanceNm,
+  );
 }
 
 /** Element `index` of an evenly spread sequence in [0, 1). Different primes give independent sequences. */

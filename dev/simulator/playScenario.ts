@@ -10,5 +10,7 @@ export function playScenario(
   scenario: Scenario,
 ): Unsubscribe {
   const events = generateEvents(scenario, platform.clock.getEpochMs());
-  return startPlayback(platform.clock, events, event => deliverEvent(platform, event));
+  return startPlayback(platform.clock, events, event =>
+    deliverEvent(platform, event),
+  );
 }

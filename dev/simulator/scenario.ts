@@ -33,7 +33,13 @@ export function* generateEvents(
 }
 
 /** The first `durationMs` of `scenario`, as input for `runCapture`. */
-export function recordScenario(scenario: Scenario, durationMs: number): Capture {
+export function recordScenario(
+  scenario: Scenario,
+  durationMs: number,
+): Capture {
   const startEpochMs = DEFAULT_START_EPOCH_MS;
-  return { startEpochMs, events: [...generateEvents(scenario, startEpochMs, durationMs)] };
+  return {
+    startEpochMs,
+    events: [...generateEvents(scenario, startEpochMs, durationMs)],
+  };
 }

@@ -13,7 +13,14 @@ import type { Scenario } from './scenario';
 /** Sea-level altitude minus pressure altitude, at an altimeter setting of 30.04 inHg. */
 export const ALTIMETER_OFFSET_FT = 110;
 
-const CRUISE_START: Motion = { lat: 37.5, lon: -122.1, altFt: 3000, gsKt: 100, trackDeg: 0, vsFpm: 0 };
+const CRUISE_START: Motion = {
+  lat: 37.5,
+  lon: -122.1,
+  altFt: 3000,
+  gsKt: 100,
+  trackDeg: 0,
+  vsFpm: 0,
+};
 
 /** Level at 3,000 ft and 100 kt, northbound from San Francisco Bay. */
 export function getCruiseMotion(timeSec: number): Motion {
@@ -41,7 +48,11 @@ export function createTrafficScenario({
       const timeSec = t / MS_PER_SECOND;
       const ownShip = getOwnShip(timeSec);
       return [
-        encodeHeartbeat({ secondsSinceMidnight: Math.floor((epochMs % MS_PER_DAY) / MS_PER_SECOND) }),
+        encodeHeartbeat({
+          secondsSinceMidnight: Math.floor(
+            (epochMs % MS_PER_DAY) / MS_PER_SECOND,
+          ),
+        }),
         encodeDeviceId({ isAltitudeMsl: true }),
         encodeOwnShipReport(ownShip),
         encodeGeometricAltitude({ altFt: ownShip.altFt + ALTIMETER_OFFSET_FT }),

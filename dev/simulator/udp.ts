@@ -14,7 +14,9 @@ export const SOCKET_BUFFER_BYTES = 1024 * 1024;
 export function parsePort(optionName: string, text: string): number {
   const port = Number(text);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
-    throw new Error(`${optionName} must be an integer from 1 to 65535: ${text}`);
+    throw new Error(
+      `${optionName} must be an integer from 1 to 65535: ${text}`,
+    );
   }
   return port;
 }
@@ -27,8 +29,14 @@ interface Destination {
 }
 
 /** Sends `source` in real time. Resolves at the end of a capture, and rejects when a send fails. */
-export async function sendEvents(source: EventSource, { host, port, onFix }: Destination): Promise<void> {
-  const socket = createSocket({ type: 'udp4', sendBufferSize: SOCKET_BUFFER_BYTES });
+export async function sendEvents(
+  source: EventSource,
+  { host, port, onFix }: Destination,
+): Promise<void> {
+  const socket = createSocket({
+    type: 'udp4',
+    sendBufferSize: SOCKET_BUFFER_BYTES,
+  });
   let stopPlayback = () => {};
   let lastSend = Promise.resolve();
 
@@ -36,7 +44,11 @@ export async function sendEvents(source: EventSource, { host, port, onFix }: Des
     function sendDatagram(datagram: Uint8Array) {
       lastSend = new Promise(resolveSend =>
         socket.send(datagram, port, host, error =>
-          error ? reject(new Error(`Cannot send to ${host}:${port}: ${error.message}`)) : resolveSend(),
+          error
+            ? reject(
+                new Error(`Cannot send to ${host}:${port}: ${error.message}`),
+              )
+            : resolveSend(),
         ),
       );
     }

@@ -34,7 +34,10 @@ const STATUS_FRAMES = [
     esTargetCount: 9,
     uatMessagesPerMinute: 264,
     esMessagesPerMinute: 2870,
-    towers: [{ lat: 37.687, lon: -122.435 }, { lat: 37.488, lon: -121.865 }],
+    towers: [
+      { lat: 37.687, lon: -122.435 },
+      { lat: 37.488, lon: -121.865 },
+    ],
   }),
 ];
 
@@ -47,19 +50,26 @@ function computeAttitude(timeSec: number) {
   const state = getBayFlightState(Math.floor(timeSec));
   const nextState = getBayFlightState(Math.floor(timeSec) + 1);
   const fraction = timeSec % 1;
-  const interpolateField = (field: keyof FlightState) => state[field] + (nextState[field] - state[field]) * fraction;
+  const interpolateField = (field: keyof FlightState) =>
+    state[field] + (nextState[field] - state[field]) * fraction;
 
   const turnRate = interpolateField('turnRateDegPerSec');
   const vsFpm = interpolateField('vsFpm');
-  const lateralAcceleration = (state.gsKt / KT_PER_METER_PER_SECOND) * turnRate * RADIANS_PER_DEGREE;
+  const lateralAcceleration =
+    (state.gsKt / KT_PER_METER_PER_SECOND) * turnRate * RADIANS_PER_DEGREE;
   const bankRad = Math.atan(lateralAcceleration / GRAVITY_M_PER_SEC2);
   const climbRad = Math.atan2(vsFpm, (state.gsKt * FEET_PER_NM) / 60);
-  const turbulenceDeg = 0.6 * Math.sin(timeSec * 0.9) + 0.3 * Math.sin(timeSec * 2.3);
+  const turbulenceDeg =
+    0.6 * Math.sin(timeSec * 0.9) + 0.3 * Math.sin(timeSec * 2.3);
   const airborneFactor = Number(isAirborne(state));
   return {
     rollDeg: airborneFactor * (bankRad / RADIANS_PER_DEGREE + turbulenceDeg),
-    pitchDeg: airborneFactor * (climbRad / RADIANS_PER_DEGREE + CRUISE_PITCH_DEG + turbulenceDeg / 4),
-    headingDeg: normalizeDegrees(state.trackDeg + state.turnRateDegPerSec * fraction),
+    pitchDeg:
+      airborneFactor *
+      (climbRad / RADIANS_PER_DEGREE + CRUISE_PITCH_DEG + turbulenceDeg / 4),
+    headingDeg: normalizeDegrees(
+      state.trackDeg + state.turnRateDegPerSec * fraction,
+    ),
     slipDeg: (airborneFactor * turbulenceDeg) / 2,
     yawRateDegPerSec: turnRate,
     gLoad: 1 / Math.cos(airborneFactor * bankRad),
@@ -69,7 +79,8 @@ function computeAttitude(timeSec: number) {
 }
 
 const reports = createTrafficScenario({
-  description: 'A Stratux on a flight over San Francisco Bay, with traffic, attitude and weather',
+  description:
+    'A Stratux on a flight over San Francisco Bay, with traffic, attitude and weather',
   getOwnShip(timeSec) {
     const state = getBayFlightState(timeSec);
     return { ...state, ...OWN_IDENTITY, isAirborne: isAirborne(state) };
@@ -81,10 +92,18 @@ export const BAY_FLIGHT: Scenario = {
   description: reports.description,
   buildFrames(time) {
     const attitude = computeAttitude(time.t / MS_PER_SECOND);
-    const frames = [...reports.buildFrames(time), encodeLevilAttitude(attitude)];
+    const frames = [
+      ...reports.buildFrames(time),
+      encodeLevilAttitude(attitude),
+    ];
     if (time.t % FOREFLIGHT_ATTITUDE_INTERVAL_MS === 0) {
       // Stratux fills only these two fields of message 0x65.
-      frames.push(encodeForeFlightAttitude({ rollDeg: attitude.rollDeg, pitchDeg: attitude.pitchDeg }));
+      frames.push(
+        encodeForeFlightAttitude({
+          rollDeg: attitude.rollDeg,
+          pitchDeg: attitude.pitchDeg,
+        }),
+      );
     }
     if (time.t % MS_PER_SECOND === 0) {
       frames.push(...STATUS_FRAMES);
