@@ -6,6 +6,7 @@ import { BrowserFileExchange } from '../standins/browserFileExchange';
 import { createBrowserSpeech, createBrowserTonePlayer } from './browserAudio';
 import { browserSqlDriver } from './browserSqlDriver';
 import { createBrowserStandIns, mountApp } from './mountApp';
+import { persistOfflineMaps } from './persistOfflineMaps';
 
 const platform = {
   ...createBrowserStandIns(systemClock),
@@ -14,13 +15,18 @@ const platform = {
   sql: browserSqlDriver,
   storage: {
     getItem: async (key: string) => localStorage.getItem(key),
-    setItem: async (key: string, value: string) => localStorage.setItem(key, value),
+    setItem: async (key: string, value: string) =>
+      localStorage.setItem(key, value),
   },
   tones: createBrowserTonePlayer(),
 };
 
+persistOfflineMaps(platform.offlineMaps);
+
 import.meta.hot?.on('relay:datagram', ({ base64 }) =>
-  platform.datagrams.deliverDatagram(Uint8Array.from(atob(base64), character => character.charCodeAt(0))),
+  platform.datagrams.deliverDatagram(
+    Uint8Array.from(atob(base64), character => character.charCodeAt(0)),
+  ),
 );
 import.meta.hot?.on('relay:fix', fix => platform.location.deliverFix(fix));
 

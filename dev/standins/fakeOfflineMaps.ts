@@ -100,7 +100,17 @@ export class FakeOfflineMaps implements OfflineMaps {
     return this.availabilityListeners.addListener(listener);
   }
 
-  private listCompletePacks() {
+  /** Adds a pack as if an earlier run of the app had downloaded it. */
+  restoreCompletePack(request: RegionRequest) {
+    this.packs.set(request.id, {
+      ...request,
+      completedCount: RESOURCE_COUNT,
+      erroredCount: 0,
+      stopTimer() {},
+    });
+  }
+
+  listCompletePacks(): RegionRequest[] {
     return [...this.packs.values()].filter(
       pack => pack.completedCount === RESOURCE_COUNT,
     );

@@ -35,7 +35,7 @@ export class SqlJsDriver implements SqlDriver {
   }
 }
 
-function readRows(
+export function readRows(
   database: Database,
   sql: string,
   parameters?: SqlValue[],
