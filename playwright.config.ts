@@ -26,6 +26,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: E2E_BASE_URL,
+    actionTimeout: 60_000,
     viewport: { width: 390, height: 844 },
     launchOptions: getChromiumLaunchOptions(),
   },

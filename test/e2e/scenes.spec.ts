@@ -36,6 +36,7 @@ async function findBrightestChannel(page: Page) {
 async function listAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withRules(ACCESSIBILITY_RULES)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
@@ -64,11 +65,11 @@ function listSmallControls(page: Page) {
 
 const test = base.extend<object, { scenePage: ScenePage }>({
   scenePage: [
-    async ({ browser }, use) => {
+    async ({ browser }, provideFixture) => {
       const { server, sceneUrl } = await startSceneServer(
         SCENE_BUILD_DIRECTORY,
       );
-      await use(await openScenePage(browser, sceneUrl));
+      await provideFixture(await openScenePage(browser, sceneUrl));
       await server.close();
     },
     { scope: 'worker' },
