@@ -130,6 +130,20 @@ describe('symbols', () => {
   });
 });
 
+test('lists an aircraft before a nearer shadow', async () => {
+  const flight = await renderFlight();
+
+  await flight.flySeconds(
+    1,
+    { addressType: 3, distanceNm: 0.1, bearingDeg: 180, altFt: 3100 },
+    { address: 0xabc124, distanceNm: 4, callsign: 'N512KP' },
+  );
+
+  expect(screen.getAllByLabelText(/^\w+ · .* NM · /)[0]).toHaveAccessibleName(
+    /^N512KP/,
+  );
+});
+
 describe('controls', () => {
   test('cycles the range through 10, 20, 2 and 5 NM', async () => {
     await renderFlight();

@@ -52,12 +52,6 @@ test.each([
   },
 );
 
-test('orders a shadow after the aircraft', () => {
-  const shadow = { ...TARGET, distanceNm: 0, kind: 'shadow' };
-
-  expect(selectRadarTargets([shadow, TARGET], 5)).toEqual([TARGET, shadow]);
-});
-
 test('selects every alerting target, at any distance', () => {
   const alertingTargets = Array(50).fill({
     ...TARGET,

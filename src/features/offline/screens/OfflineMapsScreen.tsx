@@ -21,6 +21,7 @@ import {
   computeVisibleBounds,
 } from '../../../shared/utils/mercator';
 import { MapCanvas } from '../../map/components/MapCanvas';
+import { StatusBarScrim } from '../../map/components/StatusBarScrim';
 import { useAirportSources } from '../../map/hooks/useAirportSources';
 import {
   OVERVIEW_VIEWPORT,
@@ -89,6 +90,7 @@ export function OfflineMapsScreen() {
           }}
           onPanEnd={setChosenViewport}
         />
+        <StatusBarScrim />
         {bbox && hasToken && <AreaFrame bbox={bbox} padding={padding} />}
         <View style={{ marginTop: insets.top, marginLeft: insets.left }}>
           <StackHeader title={t('offline.title')} />

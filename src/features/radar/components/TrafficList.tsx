@@ -17,6 +17,14 @@ interface TrafficListProps {
   onSelect(icaoHex: string): void;
 }
 
+/** A shadow is always the nearest target, and would hold the first row for a whole flight. */
+function moveShadowsLast(targets: Target[]): Target[] {
+  return [
+    ...targets.filter(({ kind }) => kind !== 'shadow'),
+    ...targets.filter(({ kind }) => kind === 'shadow'),
+  ];
+}
+
 /** Fills its parent with the notice, if there is one, and as many targets as fit. */
 export function TrafficList({ targets, rangeNm, onSelect }: TrafficListProps) {
   const [size, onLayout] = useMeasuredSize();
@@ -39,14 +47,16 @@ export function TrafficList({ targets, rangeNm, onSelect }: TrafficListProps) {
       {rowCount > 0 && targets.length > 0 && (
         <RowGroup>
           {/* Keyed by position, so that a row keeps its measured width when the order changes. */}
-          {targets.slice(0, rowCount).map((target, index) => (
-            <TrafficRow
-              key={index}
-              target={target}
-              ownShip={ownShip}
-              onPress={() => onSelect(target.icaoHex)}
-            />
-          ))}
+          {moveShadowsLast(targets)
+            .slice(0, rowCount)
+            .map((target, index) => (
+              <TrafficRow
+                key={index}
+                target={target}
+                ownShip={ownShip}
+                onPress={() => onSelect(target.icaoHex)}
+              />
+            ))}
         </RowGroup>
       )}
     </View>

@@ -51,21 +51,14 @@ export function isWithinRange(
   return distanceNm !== null && distanceNm <= rangeNm;
 }
 
-/**
- * Targets within the range, and threats at any distance, in order of urgency.
- * A shadow is always nearest, so it goes last, where it takes no aircraft's row or label position.
- */
+/** Targets within the range, and threats at any distance, in order of urgency. */
 export function selectRadarTargets(
   targets: Target[],
   rangeNm: number,
 ): Target[] {
-  const selected = targets.filter(
+  return targets.filter(
     target => isWithinRange(target, rangeNm) || isThreat(target),
   );
-  return [
-    ...selected.filter(({ kind }) => kind !== 'shadow'),
-    ...selected.filter(({ kind }) => kind === 'shadow'),
-  ];
 }
 
 function computeLengthToRim(

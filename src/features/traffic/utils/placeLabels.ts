@@ -2,6 +2,7 @@ import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { Target } from '../../../store/trafficStore';
 import {
   buildSquare,
+  computeOverlapArea,
   convertPolarToPoint,
   isCrossedByLine,
   isInside,
@@ -98,10 +99,20 @@ function listCandidates(
   }));
 }
 
+function findLeastCovering(
+  candidates: LabelPlacement[],
+  takenBoxes: Box[],
+): LabelPlacement | undefined {
+  const areas = candidates.map(({ box }) =>
+    takenBoxes.reduce((sum, taken) => sum + computeOverlapArea(box, taken), 0),
+  );
+  return candidates[areas.indexOf(Math.min(...areas))];
+}
+
 /**
  * Gives each target, in order of urgency, the first free side of its symbol.
  * A label keeps its previous side while that is free, so that it does not flicker.
- * A threat is always labelled, if need be over another symbol or its own vector.
+ * A threat is always labelled, if need be where it covers the least.
  */
 export function placeLabels(
   plottedTargets: PlottedTarget[],
@@ -127,18 +138,19 @@ export function placeLabels(
     const candidates = listNameOptions(target, isCrowded)
       .flatMap(hasName => listCandidates(plotted, hasName, sides, layout))
       .filter(({ box }) => isInside(box, layout.bounds));
-    const available = candidates.filter(
-      ({ box }) => !isOverlappingAny(box, takenBoxes),
+    const clearCandidates = candidates.filter(
+      ({ box }) =>
+        !isOverlappingAny(box, takenBoxes) &&
+        !isCrossedByLine(box, plotted, vector),
     );
-    const offVector = available.filter(
-      ({ box }) => !isCrossedByLine(box, plotted, vector),
-    );
-    const free = offVector.find(
+    const freeCandidate = clearCandidates.find(
       ({ box }) => !isOverlappingAny(box, symbolBoxes),
     );
     const placement = isAlwaysNamed(target)
-      ? free ?? offVector.at(0) ?? available.at(0) ?? candidates.at(0)
-      : free;
+      ? freeCandidate ??
+        clearCandidates.at(0) ??
+        findLeastCovering(candidates, takenBoxes)
+      : freeCandidate;
     if (placement) {
       placements.set(target.icaoHex, placement);
       takenBoxes.push(placement.box);

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../../shared/utils/math';
 import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
 
 /** In dp from the centre of a traffic display; x is to the right and y is down. */
@@ -31,6 +32,17 @@ export function areOverlapping(first: Box, second: Box): boolean {
 
 export function isOverlappingAny(box: Box, others: Box[]): boolean {
   return others.some(other => areOverlapping(box, other));
+}
+
+export function computeOverlapArea(first: Box, second: Box): number {
+  const computeOverlap = (axis: 'x' | 'y', extent: 'width' | 'height') =>
+    clampNumber(
+      (first[extent] + second[extent]) / 2 -
+        Math.abs(first[axis] - second[axis]),
+      0,
+      Math.min(first[extent], second[extent]),
+    );
+  return computeOverlap('x', 'width') * computeOverlap('y', 'height');
 }
 
 export function isInside(inner: Box, outer: Box): boolean {

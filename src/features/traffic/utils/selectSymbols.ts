@@ -10,6 +10,8 @@ import { describeEmergency } from './targetText';
 
 /** More symbols than this are not legible on a phone. */
 export const MAX_SYMBOL_COUNT = 30;
+/** Bounds the overlap tests, and keeps free space from going to the least relevant targets. */
+const MAX_CANDIDATE_COUNT = 3 * MAX_SYMBOL_COUNT;
 /** Dots that share a cell of this size, in dp, are drawn once. */
 const DOT_CELL_SIZE = 10;
 /** Exceeds the number of cells across any display. */
@@ -92,7 +94,7 @@ export function selectSymbols<Plotted extends PlottedTarget>(
     buildSquare(plotted, SYMBOL_SIZE),
   );
   candidates.sort((first, second) => first.separationNm - second.separationNm);
-  for (const { plotted } of candidates) {
+  for (const { plotted } of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
     if (symbols.size >= MAX_SYMBOL_COUNT) {
       break;
     }
