@@ -1,5 +1,3 @@
-import './page.css';
-
 import { createRoot } from 'react-dom/client';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 

@@ -25,3 +25,10 @@
   font: 14px Inter-SemiBold;
   pointer-events: none;
 }
+
+/* Vite compiles the app during the first page load. React then replaces this element. */
+#loading-hint {
+  margin: auto;
+  color: #888;
+  font: 16px sans-serif;
+}

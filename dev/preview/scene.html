@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, viewport-fit=cover" />
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
     <title>Tallyho scene</title>
   </head>
   <body>

@@ -7,12 +7,20 @@ import { storeOnboardedSettings } from '../standins/onboardedSettings';
 import { SimulatedClock } from '../standins/simulatedClock';
 import type { Scene } from './scene';
 
-configure({ asyncUtilTimeout: 20_000, getElementError: message => new Error(message ?? '') });
+configure({
+  asyncUtilTimeout: 20_000,
+  getElementError: message => new Error(message ?? ''),
+});
 
 /** Screens that the navigator has covered stay in the document, under `aria-hidden`. */
-function findExposedElement(listElements: () => HTMLElement[], description: string | RegExp) {
+function findExposedElement(
+  listElements: () => HTMLElement[],
+  description: string | RegExp,
+) {
   return waitFor(() => {
-    const element = listElements().findLast(candidate => !candidate.closest('[aria-hidden="true"]'));
+    const element = listElements().findLast(
+      candidate => !candidate.closest('[aria-hidden="true"]'),
+    );
     if (!element) {
       throw new Error(`No exposed element matches ${description}`);
     }
