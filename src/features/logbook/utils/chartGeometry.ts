@@ -6,7 +6,7 @@ import type { TrackSample } from './flight';
 import type { ProfileField } from './reduceTrack';
 
 /** Room for the value labels, in dp. */
-export const AXIS_WIDTH = 38;
+const AXIS_WIDTH = 38;
 /** Keeps the last time label and the last marks inside the card. */
 const RIGHT_MARGIN = 12;
 const TIME_LABEL_SPACING = 56;
