@@ -27,7 +27,7 @@ const MIN_DISPLAY_SIZE = 160;
 const MIN_COLUMN_WIDTH = 336;
 
 /** The height of the traffic list's card with `rowCount` rows, with its borders and dividers. */
-export function computeListHeight(rowCount: number): number {
+function computeListHeight(rowCount: number): number {
   return rowCount * (ROW_HEIGHT + 1) + 1;
 }
 
