@@ -25,6 +25,18 @@ function splitRows(text: string): string[][] {
   return text.split(ROW_SEPARATOR).map(row => row.split(FIELD_SEPARATOR));
 }
 
+function parseAirport(row: string[], size: AirportSize): Airport {
+  const [identifier, name, lat, lon, elevation] = row;
+  return {
+    identifier,
+    name,
+    lat: Number(lat),
+    lon: Number(lon),
+    elevationFt: Number(elevation),
+    size,
+  };
+}
+
 function readTile(size: AirportSize, tileKey: number | string): Airport[] {
   const text = (tiles as AirportTable['tiles'])[size][tileKey];
   if (text === undefined) {
@@ -33,16 +45,7 @@ function readTile(size: AirportSize, tileKey: number | string): Airport[] {
   const cacheKey = size + tileKey;
   let airports = parsedTiles.get(cacheKey);
   if (!airports) {
-    airports = splitRows(text).map(
-      ([identifier, name, lat, lon, elevation]) => ({
-        identifier,
-        name,
-        lat: Number(lat),
-        lon: Number(lon),
-        elevationFt: Number(elevation),
-        size,
-      }),
-    );
+    airports = splitRows(text).map(row => parseAirport(row, size));
     parsedTiles.set(cacheKey, airports);
   }
   return airports;
@@ -132,23 +135,35 @@ export function listAirportsInBounds(
   return airports;
 }
 
-function findAirportByCode(code: string): Airport | null {
-  const rows = (identifierIndex as AirportTable['identifierIndex'])[
-    getIdentifierPrefix(code)
-  ];
-  const rowStart = code + FIELD_SEPARATOR;
-  const row = rows
-    ?.split(ROW_SEPARATOR)
-    .find(text => text.startsWith(rowStart));
-  if (!row) {
+/** The fields of the row that starts with `code`. The other rows are not parsed. */
+function findRow(text: string | undefined, code: string): string[] | null {
+  const rows = ROW_SEPARATOR + (text ?? '') + ROW_SEPARATOR;
+  const index = rows.indexOf(ROW_SEPARATOR + code + FIELD_SEPARATOR);
+  if (index < 0) {
     return null;
   }
-  const tileKey = row.slice(rowStart.length);
-  return (
-    AIRPORT_SIZES.flatMap(size => readTile(size, tileKey)).find(
-      ({ identifier }) => identifier === code,
-    ) ?? null
+  const endIndex = rows.indexOf(ROW_SEPARATOR, index + 1);
+  return rows.slice(index + 1, endIndex).split(FIELD_SEPARATOR);
+}
+
+function findAirportByCode(code: string): Airport | null {
+  const indexRow = findRow(
+    (identifierIndex as AirportTable['identifierIndex'])[
+      getIdentifierPrefix(code)
+    ],
+    code,
   );
+  if (!indexRow) {
+    return null;
+  }
+  const [, tileKey] = indexRow;
+  for (const size of AIRPORT_SIZES) {
+    const row = findRow((tiles as AirportTable['tiles'])[size][tileKey], code);
+    if (row) {
+      return parseAirport(row, size);
+    }
+  }
+  return null;
 }
 
 /** Finds a published code. Weather reports prefix a three-character US code with K: `KO69` is `O69`. */
