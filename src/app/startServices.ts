@@ -3,7 +3,7 @@ import { startBackgroundService } from '../features/background/services/backgrou
 import { startBackupService } from '../features/backup/services/backupService';
 import { startLogbookService } from '../features/logbook/services/logbookService';
 import { startLoggerService } from '../features/logger/services/loggerService';
-import { startTrailService } from '../features/map/services/trailService';
+import { startTrailService } from '../features/logger/services/trailService';
 import { startRegionService } from '../features/offline/services/regionService';
 import { startOwnShipService } from '../features/ownship/services/ownShipService';
 import { startReceiverService } from '../features/receiver/services/receiverService';

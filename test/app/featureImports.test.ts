@@ -32,16 +32,23 @@ function readFeatureImports() {
   return importsByFeature;
 }
 
+function listReachableFeatures(importsByFeature, feature) {
+  const reachable = new Set(importsByFeature.get(feature));
+  // Iterating a Set also visits the entries that are added meanwhile.
+  for (const other of reachable) {
+    importsByFeature.get(other).forEach(name => reachable.add(name));
+  }
+  return [...reachable];
+}
+
 // import/no-cycle compares files, so it accepts two features that import different files of each other.
-test('no two features import each other', () => {
+test('features import one another without a cycle', () => {
   const importsByFeature = readFeatureImports();
 
-  const mutualImports = [...importsByFeature].flatMap(([feature, imports]) =>
-    [...imports]
-      .filter(other => importsByFeature.get(other).has(feature))
-      .map(other => `${feature} imports ${other}`),
+  const cyclicFeatures = [...importsByFeature.keys()].filter(feature =>
+    listReachableFeatures(importsByFeature, feature).includes(feature),
   );
 
   expect(importsByFeature.get('logger')).toContain('logbook');
-  expect(mutualImports).toEqual([]);
+  expect(cyclicFeatures).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import { EventEmitter } from 'eventemitter3';
 
 import { SimulatedClock } from '../../../dev/standins/simulatedClock';
-import { startTrailService } from '../../../src/features/map/services/trailService';
+import { startTrailService } from '../../../src/features/logger/services/trailService';
 import {
   appendTrailPoint,
   MAX_HISTORY_POINT_COUNT,
   MAX_RECENT_POINT_COUNT,
-} from '../../../src/features/map/utils/trail';
+} from '../../../src/features/logger/utils/trail';
 import {
   computeDestination,
   computeDistanceNm,

@@ -1,7 +1,7 @@
 import type { LatLon, Service } from '../../../shared/types';
 import type { Ticker } from '../../../shared/utils/ticker';
 import { EMPTY_TRAIL, useTrailStore } from '../../../store/trailStore';
-import type { LoggerService } from '../../logger/services/loggerService';
+import type { LoggerService } from './loggerService';
 import { appendTrailPoint } from '../utils/trail';
 
 export type TrailService = Service;
