@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StatusChip } from '../../../shared/components/StatusChip';
 import { useLayout } from '../../../shared/hooks/useLayout';
+import { createStyles } from '../../../shared/theme/createStyles';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 import { clampNumber } from '../../../shared/utils/math';
@@ -27,6 +28,7 @@ const CARD_HEIGHT = { ratio: 0.14, min: 96, max: 220 };
 
 function StatusChips({ hasHorizon }: { hasHorizon: boolean }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isEstimated = useFocusedStore(
     useReceiverStore,
     ({ profile }) => profile.hasInertialSensor === false,
@@ -43,6 +45,7 @@ function StatusChips({ hasHorizon }: { hasHorizon: boolean }) {
 
 /** The banner has room of its own in both orientations, so an alert covers and moves no instrument. */
 export function Instruments({ cache }: { cache: ElevationCache }) {
+  const styles = useStyles();
   const bannerHeight = getBannerHeight(useTheme());
   const { height, isLandscape } = useLayout();
   const attitude = useAttitude();
@@ -90,11 +93,16 @@ export function Instruments({ cache }: { cache: ElevationCache }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   sideColumn: { width: '47%', maxWidth: 400 },
-  details: { gap: SPACING.xs, padding: SPACING.sm, paddingTop: SPACING.xs },
+  details: {
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    paddingTop: SPACING.xs,
+    backgroundColor: colors.background,
+  },
   sideCard: { flex: 1, maxHeight: CARD_HEIGHT.max },
   floatingBanner: {
     position: 'absolute',
@@ -103,4 +111,4 @@ const styles = StyleSheet.create({
     right: SPACING.sm,
   },
   chips: { flexDirection: 'row', gap: SPACING.sm },
-});
+}));
