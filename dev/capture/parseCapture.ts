@@ -1,3 +1,4 @@
+import { fromHex } from '@exodus/bytes/hex.js';
 import { z } from 'zod';
 
 import type { DeviceFix } from '../../src/platform/location';
@@ -46,7 +47,7 @@ function parseEvent(line: string, previousMs: number): CaptureEvent {
   if (payload.length % 2 !== 0 || /[^0-9a-f]/i.test(payload)) {
     throw new Error('payload is neither pairs of hex digits nor a JSON object');
   }
-  return { t, datagram: new Uint8Array(Buffer.from(payload, 'hex')) };
+  return { t, datagram: fromHex(payload) };
 }
 
 function parseStartEpochMs(dateText: string): number {

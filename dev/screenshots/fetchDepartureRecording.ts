@@ -1,6 +1,5 @@
-import { fromHex } from '@exodus/bytes/hex.js';
-
 import type { CaptureEvent } from '../capture/capture';
+import { parseCapture } from '../capture/parseCapture';
 
 /** Empty where the recording is absent. Only Vite can evaluate this module. */
 const [recordingUrl] = Object.values(
@@ -13,9 +12,5 @@ const [recordingUrl] = Object.values(
 /** The datagrams of `stratux-departure`, which Vite serves with gzip as the content encoding. */
 export async function fetchDepartureRecording(): Promise<CaptureEvent[]> {
   const response = await fetch(recordingUrl);
-  const lines = (await response.text()).matchAll(/^([\d.]+)\t(\w+)$/gm);
-  return Array.from(lines, ([, timeText, hex]) => ({
-    t: Number(timeText),
-    datagram: fromHex(hex),
-  }));
+  return parseCapture(await response.text(), recordingUrl).events;
 }

@@ -1,10 +1,10 @@
 import { createInstance } from 'i18next';
 
-import { ENGLISH } from './en';
+import english from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof ENGLISH };
+    resources: { translation: typeof english };
   }
 }
 
@@ -14,7 +14,7 @@ export const i18n = createInstance();
 // With bundled resources and `initAsync: false`, init completes before it returns.
 void i18n.init({
   lng: 'en',
-  resources: { en: { translation: ENGLISH } },
+  resources: { en: { translation: english } },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

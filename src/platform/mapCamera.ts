@@ -1,4 +1,4 @@
-import type { Size } from '../shared/hooks/useMeasuredSize';
+import type { Size } from '../shared/types';
 import { clampNumber } from '../shared/utils/math';
 import { computeFittingViewport } from '../shared/utils/mercator';
 import {

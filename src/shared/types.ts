@@ -14,3 +14,9 @@ export type BoundingBox = [number, number, number, number];
 export interface Service {
   stopService(): void;
 }
+
+/** In dp. */
+export interface Size {
+  width: number;
+  height: number;
+}

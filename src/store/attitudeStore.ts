@@ -19,7 +19,7 @@ export interface Attitude {
 }
 
 interface AttitudeState {
-  /** Published on each tick; null once every field has expired. */
+  /** Published on each tick, and at an expiry while the AHRS tab is shown; null once every field has expired. */
   attitude: Attitude | null;
 }
 

@@ -5,7 +5,7 @@ export const ALTITUDE_LIMITS_FT = { min: 100, max: 5000, step: 100 };
 export const STALE_LIMITS_SEC = { min: 5, max: 30, step: 1 };
 export const MAX_RECENT_AIRCRAFT_COUNT = 5;
 
-export type NumberLimits = typeof DISTANCE_LIMITS_NM;
+type NumberLimits = typeof DISTANCE_LIMITS_NM;
 
 /** Upper case, without white space or dashes. Tail numbers and callsigns are compared in this form. */
 export function normalizeIdentifier(text: string): string {

@@ -6,10 +6,7 @@ import { runCapture, type RunOptions } from '../../dev/replay/runCapture';
 import { resetStores } from '../support/resetStores';
 
 /** Third-party recordings, which their licences keep out of the repository. */
-export const RECORDINGS_DIRECTORY = path.join(
-  __dirname,
-  '../../../shared/recordings',
-);
+const RECORDINGS_DIRECTORY = path.join(__dirname, '../../../shared/recordings');
 
 /** `name` has no extension: `stratux-departure`. */
 export function loadRecording(name: string) {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 export function getProjectPath(...segments) {
   return path.join(PROJECT_DIRECTORY, ...segments);

@@ -4,7 +4,7 @@ import { storeFlights } from '../../dev/standins/sampleFlights';
 import { fireLayoutEvents, pressControl, renderApp } from './renderApp';
 import { flushPromises } from './startTestServices';
 
-export const FLIGHT_ROW_LABEL = / to .* kt · /;
+const FLIGHT_ROW_LABEL = / to .* kt · /;
 
 /** Lets a screen finish its database read and render the result. */
 export async function settleScreen() {

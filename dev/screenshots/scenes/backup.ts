@@ -22,9 +22,7 @@ async function selectBackup({ platform, services }: SceneContext) {
   await services.backup.exportBackup();
   await storeFlights(services.database, buildSplitLesson());
   const [{ text }] = platform.files.sharedFiles;
-  platform.files.selectFile(
-    JSON.stringify({ ...JSON.parse(text), flights }),
-  );
+  platform.files.selectFile(JSON.stringify({ ...JSON.parse(text), flights }));
 }
 
 async function openPreview(context: SceneContext) {

@@ -25,7 +25,9 @@ async function tapTarget(callsign: string) {
     }
     return element;
   });
-  const { x, y, width, height } = screen.getByLabelText(new RegExp(`^On the map: ${callsign}`)).getBoundingClientRect();
+  const { x, y, width, height } = screen
+    .getByLabelText(new RegExp(`^On the map: ${callsign}`))
+    .getBoundingClientRect();
   const point = { clientX: x + width / 2, clientY: y + height / 2 };
   fireEvent.mouseDown(canvas, point);
   fireEvent.mouseUp(canvas, point);

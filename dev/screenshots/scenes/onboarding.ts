@@ -20,8 +20,15 @@ const FRESH_INSTALL: Scene = {
 
 export const SCENES: Record<string, Scene> = {
   'onboarding-disclaimer': FRESH_INSTALL,
-  'onboarding-settings-lost': { settings: null, preparePlatform: ({ storage }) => storage.setItem(SETTINGS_STORAGE_KEY, '{"tail') },
-  'onboarding-aircraft': { ...FRESH_INSTALL, runSteps: context => enterTailNumber(context, 'N123AB') },
+  'onboarding-settings-lost': {
+    settings: null,
+    preparePlatform: ({ storage }) =>
+      storage.setItem(SETTINGS_STORAGE_KEY, '{"tail'),
+  },
+  'onboarding-aircraft': {
+    ...FRESH_INSTALL,
+    runSteps: context => enterTailNumber(context, 'N123AB'),
+  },
   'onboarding-aircraft-invalid': {
     ...FRESH_INSTALL,
     async runSteps(context) {

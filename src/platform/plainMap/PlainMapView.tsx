@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G } from 'react-native-svg';
 
-import { useMeasuredSize, type Size } from '../../shared/hooks/useMeasuredSize';
+import { useMeasuredSize } from '../../shared/hooks/useMeasuredSize';
 import { MAP_COLORS } from '../../shared/theme/mapColors';
+import type { Size } from '../../shared/types';
 import { unprojectOffset, type Offset } from '../../shared/utils/mercator';
 import type { MapSource, MapViewport, MapViewProps } from '../map';
 import { clampZoom, resolveCamera, type PaddedViewport } from '../mapCamera';

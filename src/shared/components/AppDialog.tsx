@@ -2,8 +2,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
+import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/createStyles';
-import { BORDER_WIDTHS, RADII, SPACING } from '../theme/metrics';
+import {
+  BORDER_WIDTHS,
+  MAX_CONTENT_WIDTH,
+  RADII,
+  SPACING,
+} from '../theme/metrics';
 import { AppText } from './AppText';
 
 interface AppDialogProps {
@@ -23,13 +29,14 @@ export function AppDialog({
   children,
 }: AppDialogProps) {
   const styles = useStyles();
+  const { isLandscape } = useLayout();
   return (
     <Portal>
       <Dialog
         visible
         dismissable={onDismiss !== undefined}
         onDismiss={onDismiss}
-        style={styles.dialog}
+        style={[styles.dialog, isLandscape && styles.wideDialog]}
       >
         <View style={styles.body}>
           <ScrollView
@@ -62,7 +69,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: BORDER_WIDTHS.passive,
     borderColor: colors.border,
   },
+  // Fewer lines of text leave room for the buttons on a low screen.
+  wideDialog: { maxWidth: MAX_CONTENT_WIDTH },
   // Paper gives the first child of a dialog a top margin.
   body: { flexShrink: 1, marginTop: 0 },
-  content: { padding: SPACING.xl, gap: SPACING.md },
+  content: {
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
+    gap: SPACING.md,
+  },
 }));

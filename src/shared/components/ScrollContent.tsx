@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { createStyles } from '../theme/createStyles';
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics';
+import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
 
 /** Room under the focused field for its error message. */
 const FIELD_CLEARANCE = 64;
@@ -49,9 +49,7 @@ export function ScrollContent({ children, footer }: ScrollContentProps) {
 const useStyles = createStyles(({ colors }) => ({
   scroll: { flex: 1 },
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.lg,
     gap: SPACING.md,
   },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../theme/metrics';
+import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { SettingsButton } from './SettingsButton';
 
@@ -30,6 +30,7 @@ export function TabHeader({ title, children }: TabHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
+    ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,

@@ -1,10 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../types';
 
 /** The size of the view that is given `onLayout`; null before its first layout. */
 export function useMeasuredSize() {

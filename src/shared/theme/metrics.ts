@@ -20,3 +20,9 @@ export const OPACITIES = { pressed: 0.6, disabled: 0.4 };
 
 /** Lists and forms stop growing at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
+
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;

@@ -1,6 +1,5 @@
 import type { MapViewport } from '../../platform/map';
-import type { Size } from '../hooks/useMeasuredSize';
-import type { BoundingBox, LatLon } from '../types';
+import type { BoundingBox, LatLon, Size } from '../types';
 import { computeTurnDeg } from './angles';
 import { EARTH_RADIUS_NM } from './geodesy';
 import { clampNumber } from './math';

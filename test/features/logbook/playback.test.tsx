@@ -8,7 +8,7 @@ import {
   buildBayTour,
   buildSixHourFlight,
 } from '../../../dev/standins/sampleFlights';
-import { formatLocalTime } from '../../../src/features/logbook/utils/flightText';
+import { formatLocalTime } from '../../../src/shared/utils/formatLocalTime';
 import { pressControl } from '../../support/renderApp';
 import {
   getProfilePath,

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { Readout } from '../../../shared/components/Readout';
 import { SPACING } from '../../../shared/theme/metrics';
 import { formatNumber } from '../../../shared/utils/format';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import type { CheckedBackup } from '../services/backupService';
 import type { ImportMode } from '../services/restoreBackup';
 
@@ -44,7 +44,7 @@ export function PreviewDialog({
     <AppDialog title={t('backup.preview.title')} onDismiss={onCancel}>
       <AppText variant="caption" tone="textSecondary">
         {t('backup.preview.source', {
-          date: format(backup.exportedAt, 'PP'),
+          date: formatLocalTime(backup.exportedAt, 'date'),
         })}
       </AppText>
       <View style={styles.counts}>

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-
 import type { PickedFile } from '../../../platform/fileExchange';
 import type { ServicePlatform } from '../../../platform/platform';
 import type { Database } from '../../../shared/database/database';
 import type { Service } from '../../../shared/types';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { shareTextFile } from '../../../shared/utils/shareTextFile';
 import { notifyLogbookChanged } from '../../../store/logbookStore';
 import { useLoggerStore } from '../../../store/loggerStore';
@@ -129,7 +128,10 @@ export function startBackupService({
       await logger.flushWrites();
       const now = new Date(clock.getEpochMs());
       const header = { exportedAt: now.toISOString(), settings: getSettings() };
-      const fileName = `tallyho-backup-${format(now, 'yyyy-MM-dd-HHmm')}.json`;
+      const fileName = `tallyho-backup-${formatLocalTime(
+        now.getTime(),
+        'fileMinute',
+      )}.json`;
       await shareTextFile(
         files,
         { fileName, mimeType: 'application/json' },

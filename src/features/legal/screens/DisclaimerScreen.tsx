@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../shared/components/AppText';
 import { Screen } from '../../../shared/components/Screen';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { StackHeader } from '../../../shared/components/StackHeader';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { useSetting } from '../../../store/settingsStore';
 import { DisclaimerFacts } from '../components/DisclaimerFacts';
 
@@ -19,7 +19,7 @@ export function DisclaimerScreen() {
         {acceptedAt && (
           <AppText variant="caption" tone="textSecondary" isCentered>
             {t('legal.disclaimer.accepted', {
-              date: format(acceptedAt, 'd MMMM yyyy'),
+              date: formatLocalTime(acceptedAt, 'date'),
             })}
           </AppText>
         )}

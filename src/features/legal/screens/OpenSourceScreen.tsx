@@ -9,7 +9,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { StackHeader } from '../../../shared/components/StackHeader';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../shared/theme/metrics';
+import { CONTENT_COLUMN, SPACING } from '../../../shared/theme/metrics';
 import { licences } from '../data/licences.generated.json';
 import type { Licence } from '../utils/licence';
 
@@ -80,9 +80,7 @@ export function OpenSourceScreen() {
 const styles = StyleSheet.create({
   column: {
     flex: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
   },
   card: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

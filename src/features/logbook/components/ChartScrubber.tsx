@@ -9,14 +9,11 @@ import {
 } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { joinPhrases } from '../../traffic/utils/targetText';
 import type { Playback } from '../services/playback';
 import type { ChartScale } from '../utils/chartGeometry';
-import {
-  describeAltitude,
-  describeSpeed,
-  formatLocalTime,
-} from '../utils/flightText';
+import { describeAltitude, describeSpeed } from '../utils/flightText';
 import { interpolateTrack } from '../utils/interpolateTrack';
 
 /** A drag scrubs if it passes this sideways first, and scrolls the panel otherwise. */

@@ -9,10 +9,10 @@ import { RowGroup } from '../../../shared/components/RowGroup';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { Touchable } from '../../../shared/components/Touchable';
 import { SPACING } from '../../../shared/theme/metrics';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { TargetSymbol } from '../../traffic/components/TargetSymbol';
 import { joinPhrases } from '../../traffic/utils/targetText';
 import { APPROACH_DURATION_SEC, type FlightEvent } from '../utils/flightEvents';
-import { formatLocalTime } from '../utils/flightText';
 
 const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 25;

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../shared/components/IconButton';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useLoggerStore } from '../../../store/loggerStore';
 import { useLogbookService } from '../hooks/useLogbookService';
 import type { Flight, TrackSample } from '../utils/flight';
-import { describeRoute, formatLocalTime } from '../utils/flightText';
+import { describeRoute } from '../utils/flightText';
 import { ConfirmChangeDialog } from './ConfirmChangeDialog';
 import { ShareFlightButton } from './ShareFlightButton';
 

@@ -1,13 +1,10 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { joinPhrases } from '../../traffic/utils/targetText';
 import type { FlightSummary } from '../utils/flight';
-import {
-  describeRoute,
-  formatLocalTime,
-  formatTimeRange,
-} from '../utils/flightText';
+import { describeRoute, formatTimeRange } from '../utils/flightText';
 
 /** Two airport codes and an arrow fit one line of the larger type. */
 const MAX_SHORT_ROUTE_LENGTH = 12;

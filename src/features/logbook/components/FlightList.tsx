@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../../shared/theme/metrics';
+import { CONTENT_COLUMN, SPACING } from '../../../shared/theme/metrics';
 import type { FlightSummary } from '../utils/flight';
 import { buildLogbookItems, type LogbookItem } from '../utils/logbookItems';
 import { FlightRow } from './FlightRow';
@@ -74,9 +74,7 @@ export function FlightList({
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.sm },
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,

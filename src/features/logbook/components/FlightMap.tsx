@@ -7,12 +7,10 @@ import { resolveCamera } from '../../../platform/mapCamera';
 import { MAP_ICONS } from '../../../shared/assets/map';
 import { Icon } from '../../../shared/components/Icon';
 import { RoundButton } from '../../../shared/components/RoundButton';
-import {
-  useMeasuredSize,
-  type Size,
-} from '../../../shared/hooks/useMeasuredSize';
+import { useMeasuredSize } from '../../../shared/hooks/useMeasuredSize';
 import { SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
+import type { Size } from '../../../shared/types';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { isPositionCovered } from '../../../store/regionCoverage';
 import { useRegionStore } from '../../../store/regionStore';

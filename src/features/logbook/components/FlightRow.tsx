@@ -7,13 +7,13 @@ import { Card } from '../../../shared/components/Card';
 import { Touchable } from '../../../shared/components/Touchable';
 import { SPACING } from '../../../shared/theme/metrics';
 import { formatHoursMinutes } from '../../../shared/utils/format';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { joinPhrases } from '../../traffic/utils/targetText';
 import type { FlightSummary } from '../utils/flight';
 import {
   describeAltitude,
   describeRoute,
   describeSpeed,
-  formatLocalTime,
 } from '../utils/flightText';
 import { RouteThumbnail } from './RouteThumbnail';
 

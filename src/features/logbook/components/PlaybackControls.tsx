@@ -7,8 +7,8 @@ import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { RoundButton } from '../../../shared/components/RoundButton';
 import { Touchable } from '../../../shared/components/Touchable';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import type { Playback } from '../services/playback';
-import { formatLocalTime } from '../utils/flightText';
 
 interface PlaybackProps {
   playback: Playback;

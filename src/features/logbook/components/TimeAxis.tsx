@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../shared/components/AppText';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { listTimeTicks, type ChartScale } from '../utils/chartGeometry';
-import { formatLocalTime } from '../utils/flightText';
 
 const LABEL_WIDTH = 56;
 

@@ -1,6 +1,5 @@
-import { format as formatDate } from 'date-fns/format';
-
 import type { ServicePlatform } from '../../../platform/platform';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { shareTextFile } from '../../../shared/utils/shareTextFile';
 import type { Flight, FlightSummary, TrackSample } from '../utils/flight';
 import { generateCsv } from '../utils/exports/generateCsv';
@@ -43,7 +42,7 @@ export function shareFlight(
 ): Promise<void> {
   const generateParts = format === 'gpx' ? generateGpx : generateKml;
   // The name holds no label, which could contain a path separator.
-  const baseName = `flight-${formatDate(flight.takeoffAt, 'yyyy-MM-dd-HHmm')}`;
+  const baseName = `flight-${formatLocalTime(flight.takeoffAt, 'fileMinute')}`;
   return shareParts(platform, baseName, format, generateParts(flight, points));
 }
 
@@ -51,6 +50,6 @@ export function shareLogbook(
   platform: SharingPlatform,
   flights: FlightSummary[],
 ): Promise<void> {
-  const date = formatDate(platform.clock.getEpochMs(), 'yyyy-MM-dd');
+  const date = formatLocalTime(platform.clock.getEpochMs(), 'fileDate');
   return shareParts(platform, `logbook-${date}`, 'csv', generateCsv(flights));
 }

@@ -1,36 +1,19 @@
-import { format } from 'date-fns/format';
-
 import { i18n } from '../../../i18n';
 import {
   formatCoordinates,
   formatNumber,
   formatSignedNumber,
 } from '../../../shared/utils/format';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { roundToStep } from '../../../shared/utils/math';
 import type { Flight, FlightSummary } from './flight';
 
 export type Endpoint = 'dep' | 'arr';
 
-const DATE_PATTERNS = {
-  month: 'MMMM yyyy',
-  day: 'EEE d MMM',
-  date: 'EEE d MMM yyyy',
-  minute: 'HH:mm',
-  second: 'HH:mm:ss',
-};
-
 const NO_BREAK_SPACE = '\u00A0';
 /** About 10 m, enough to tell one runway from another. */
 const PRECISE_DECIMAL_COUNT = 4;
 const VERTICAL_SPEED_STEP_FPM = 10;
-
-/** In the phone's time zone. */
-export function formatLocalTime(
-  epochMs: number,
-  pattern: keyof typeof DATE_PATTERNS,
-): string {
-  return format(epochMs, DATE_PATTERNS[pattern]);
-}
 
 /** "14:05 – 14:47", or the takeoff time alone while airborne. */
 export function formatTimeRange({

@@ -1,5 +1,5 @@
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import type { FlightSummary } from './flight';
-import { formatLocalTime } from './flightText';
 
 /** The flights that fill a phone's screen, which is all that the logbook reads to open. */
 export const FIRST_PAGE_SIZE = 10;

@@ -1,6 +1,6 @@
 import type { MapPadding } from '../../../platform/map';
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import { SPACING, TOUCH_SIZES } from '../../../shared/theme/metrics';
+import type { Size } from '../../../shared/types';
 import type { Box } from '../../traffic/utils/screenGeometry';
 
 /** Distances from two adjacent edges of the padded map. */

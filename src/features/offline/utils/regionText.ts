@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-
 import { i18n } from '../../../i18n';
 import type { ColorName } from '../../../shared/theme/colors';
 import type { BoundingBox } from '../../../shared/types';
 import { formatNumber } from '../../../shared/utils/format';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { MS_PER_DAY } from '../../../shared/utils/units';
 import type {
   DownloadProgress,
@@ -77,6 +76,6 @@ export function describeRegion(
   return {
     status: i18n.t(`offline.status.${isOutdated ? 'outdated' : 'ready'}`),
     tone: isOutdated ? 'caution' : 'success',
-    details: [formatSize(sizeBytes), format(createdAt, 'MMM\u00A0d')],
+    details: [formatSize(sizeBytes), formatLocalTime(createdAt, 'shortDay')],
   };
 }

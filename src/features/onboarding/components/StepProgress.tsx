@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { createStyles } from '../../../shared/theme/createStyles';
 import {
-  MAX_CONTENT_WIDTH,
+  CONTENT_COLUMN,
   RADII,
   SPACING,
   TOUCH_SIZES,
@@ -57,9 +57,7 @@ export function StepProgress({
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { OPACITIES } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Size } from '../../../shared/types';
 import { useDirectionDisplay } from '../../../store/hooks/useDirectionDisplay';
 import { useFocusedStore } from '../../../store/hooks/useFocusedStore';
 import { useOwnShipStore } from '../../../store/ownShipStore';

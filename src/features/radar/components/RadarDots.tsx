@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { ColorName } from '../../../shared/theme/colors';
 import { useTheme } from '../../../shared/theme/theme';
+import type { Size } from '../../../shared/types';
 import {
   DOT_DIAMETER,
   getTargetTone,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Size } from '../../../shared/types';
 import type { Target } from '../../../store/trafficStore';
 import { useOwnShipReference } from '../../traffic/hooks/useOwnShipReference';
 import { useTargetLayout } from '../../traffic/hooks/useTargetLayout';

@@ -1,5 +1,5 @@
 import { SPACING, TOUCH_SIZES } from '../../../shared/theme/metrics';
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Size } from '../../../shared/types';
 import { clampNumber } from '../../../shared/utils/math';
 import {
   buildSquare,

@@ -2,11 +2,9 @@ import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import {
-  useMeasuredSize,
-  type Size,
-} from '../../../shared/hooks/useMeasuredSize';
+import { useMeasuredSize } from '../../../shared/hooks/useMeasuredSize';
 import { useTheme } from '../../../shared/theme/theme';
+import type { Size } from '../../../shared/types';
 import {
   CAUTION_CLEARANCE_FT,
   computeClearanceLevel,

@@ -5,7 +5,7 @@ export const CAUTION_CLEARANCE_FT = 1000;
 
 export type ClearanceLevel = 'warning' | 'caution' | 'clear' | 'unknown';
 
-export function findHighestFt(elevationsFt: Ray): number | null {
+function findHighestFt(elevationsFt: Ray): number | null {
   let highestFt: number | null = null;
   for (const elevationFt of elevationsFt) {
     if (

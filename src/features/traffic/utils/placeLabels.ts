@@ -1,4 +1,4 @@
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Size } from '../../../shared/types';
 import type { Target } from '../../../store/trafficStore';
 import {
   buildSquare,

@@ -1,7 +1,7 @@
 import { i18n } from '../../../i18n';
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
 import type { ColorName } from '../../../shared/theme/colors';
 import type { Typography } from '../../../shared/theme/typography';
+import type { Size } from '../../../shared/types';
 import { estimateTextWidth } from '../../../shared/utils/estimateTextWidth';
 import {
   formatAltitudeHundreds,

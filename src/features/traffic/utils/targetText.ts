@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n';
-import type { ENGLISH } from '../../../i18n/en';
+import type english from '../../../i18n/en.json';
 import { computeClockPosition } from '../../../shared/utils/angles';
 import { formatDistanceNm, formatNumber } from '../../../shared/utils/format';
 import { roundToStep } from '../../../shared/utils/math';
@@ -8,7 +8,7 @@ import { getThreatLevel } from './alertLevel';
 
 const COMPASS_POINTS = ['0', '1', '2', '3', '4', '5', '6', '7'] as const;
 
-type Catalogue = typeof ENGLISH.traffic;
+type Catalogue = typeof english.traffic;
 
 /** By GDL90 emergency code. */
 const EMERGENCY_KEYS: Partial<Record<number, keyof Catalogue['emergency']>> = {

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Notice } from '../../../shared/components/Notice';
-import { MAX_CONTENT_WIDTH } from '../../../shared/theme/metrics';
+import { CONTENT_COLUMN } from '../../../shared/theme/metrics';
 import type { DatedReport } from '../../../store/weatherStore';
 import { useSampledOwnShip } from '../hooks/useSampledOwnShip';
 import {
@@ -83,8 +83,6 @@ export function ReportBrowser({
 const styles = StyleSheet.create({
   column: {
     flex: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
   },
 });

@@ -6,10 +6,10 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Divider } from '../../../shared/components/Divider';
 import { SPACING } from '../../../shared/theme/metrics';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import type { DatedReport } from '../../../store/weatherStore';
 import {
   formatAge,
-  formatLocalTime,
   formatRawText,
   formatStationDistance,
   joinDetails,
@@ -70,7 +70,9 @@ export function ReportCard({
           {joinDetails([
             report.kind,
             distanceNm !== null && formatStationDistance(distanceNm),
-            t('weather.received', { time: formatLocalTime(report.receivedAt) }),
+            t('weather.received', {
+              time: formatLocalTime(report.receivedAt, 'minute'),
+            }),
           ])}
         </AppText>
       </View>

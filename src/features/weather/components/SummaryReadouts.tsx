@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../shared/components/AppText';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import type { ReportKind } from '../../../store/weatherStore';
 import { computeFlightCategory } from '../utils/conditions';
-import { formatLocalTime } from '../utils/formatReport';
 import type { ReportSummary } from '../utils/summarizeReport';
 import { ConditionReadouts } from './ConditionReadouts';
 
@@ -28,7 +28,7 @@ export function SummaryReadouts({ kind, summary }: SummaryReadoutsProps) {
         <AppText variant="caption" weight="heavy" tone="caution">
           {t('weather.forecast.deterioration', {
             category: computeFlightCategory(deterioration.conditions),
-            time: formatLocalTime(deterioration.endsAt),
+            time: formatLocalTime(deterioration.endsAt, 'minute'),
           })}
         </AppText>
       )}

@@ -1,11 +1,9 @@
-import { format } from 'date-fns/format';
-
 import { i18n } from '../../../i18n';
 import { formatDistanceNm } from '../../../shared/utils/format';
+import { formatLocalTime } from '../../../shared/utils/formatLocalTime';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../../shared/utils/units';
 import type { ForecastPeriod } from './decodeTaf';
 
-const WEEKDAY_TIME_FORMAT = 'EEE\u00A0HH:mm';
 const CHANGE_GROUP_START = / (?=FM\d{4}|BECMG|PROB\d\d|TEMPO)/g;
 
 /** Joins the details that are present into one line, which wraps only between details. */
@@ -44,21 +42,17 @@ export function formatStationDistance(distanceNm: number): string {
   return i18n.t('weather.distance', { distance: formatDistanceNm(distanceNm) });
 }
 
-/** "10:39", in the phone's time zone. */
-export function formatLocalTime(epochMs: number): string {
-  return format(epochMs, 'HH:mm');
-}
-
 /** "Sun 10:00 – 13:00", with the second weekday only if it differs. */
 export function formatPeriodRange({
   startsAt,
   endsAt,
 }: ForecastPeriod): string {
-  const isOneDay = format(startsAt, 'd') === format(endsAt, 'd');
+  const isOneDay =
+    formatLocalTime(startsAt, 'day') === formatLocalTime(endsAt, 'day');
   return i18n.t('weather.forecast.range', {
-    start: format(startsAt, WEEKDAY_TIME_FORMAT),
+    start: formatLocalTime(startsAt, 'weekdayMinute'),
     end: isOneDay
-      ? formatLocalTime(endsAt)
-      : format(endsAt, WEEKDAY_TIME_FORMAT),
+      ? formatLocalTime(endsAt, 'minute')
+      : formatLocalTime(endsAt, 'weekdayMinute'),
   });
 }

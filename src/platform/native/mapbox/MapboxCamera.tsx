@@ -1,7 +1,7 @@
 import { Camera, type CameraStop } from '@rnmapbox/maps';
 import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
 
-import type { Size } from '../../../shared/hooks/useMeasuredSize';
+import type { Size } from '../../../shared/types';
 import { ZOOM_LIMITS, type MapCamera } from '../../map';
 import { resolveCamera } from '../../mapCamera';
 
