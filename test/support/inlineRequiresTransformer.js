@@ -21,7 +21,8 @@ module.exports = {
       configFile: false,
       inputSourceMap: map,
       sourceMaps: true,
-      plugins: [inlineRequiresPlugin],
+      // Jest's `require` is too slow to call at each use in a loop.
+      plugins: [[inlineRequiresPlugin, { memoizeCalls: true }]],
     });
   },
 };
