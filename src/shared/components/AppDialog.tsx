@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useLayout } from '../hooks/useLayout';
@@ -32,32 +33,38 @@ export function AppDialog({
   const { isLandscape } = useLayout();
   return (
     <Portal>
-      <Dialog
-        visible
-        dismissable={onDismiss !== undefined}
-        onDismiss={onDismiss}
-        style={[styles.dialog, isLandscape && styles.wideDialog]}
-      >
-        <View style={styles.body}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {/* The dialog is positioned absolutely, so padding moves it only through this view. */}
+        <View style={styles.fill}>
+          <Dialog
+            visible
+            dismissable={onDismiss !== undefined}
+            onDismiss={onDismiss}
+            style={[styles.dialog, isLandscape && styles.wideDialog]}
           >
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            {message !== undefined && (
-              <AppText tone="textSecondary">{message}</AppText>
-            )}
-            {children}
-          </ScrollView>
+            <View style={styles.body}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {message !== undefined && (
+                  <AppText tone="textSecondary">{message}</AppText>
+                )}
+                {children}
+              </ScrollView>
+            </View>
+          </Dialog>
         </View>
-      </Dialog>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
   dialog: {
     width: '90%',
     maxWidth: 420,

@@ -75,7 +75,7 @@ test('downloads the framed area with progress, and lists its size and date', asy
   });
   await app.advanceClock(FAKE_DOWNLOAD_DURATION_MS);
 
-  expect(screen.getByText(/Ready · 85 MB · Jan.1[01]/)).toBeOnTheScreen();
+  expect(screen.getByText(/Ready · 85 MB · 1[01].Jan/)).toBeOnTheScreen();
   expect(isPositionCovered(getRegions(), { lat: 37.5, lon: -122.2 })).toBe(
     true,
   );
