@@ -26,7 +26,7 @@ import { HorizonPanel } from './HorizonPanel';
 const TALL_WINDOW_HEIGHT = 740;
 const CARD_HEIGHT = { ratio: 0.14, min: 96, max: 220 };
 
-function StatusChips({ hasHorizon }: { hasHorizon: boolean }) {
+function HorizonChips({ hasHorizon }: { hasHorizon: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isEstimated = useFocusedStore(
@@ -53,7 +53,7 @@ export function Instruments({ cache }: { cache: ElevationCache }) {
 
   const banner = (
     <AlertBanner
-      fallback={<StatusChips hasHorizon={getOrientation(attitude) !== null} />}
+      fallback={<HorizonChips hasHorizon={getOrientation(attitude) !== null} />}
     />
   );
   const cardHeight = clampNumber(
