@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { HORIZON_COLORS } from '../../../shared/theme/horizonColors';
 import { useTheme } from '../../../shared/theme/theme';
-import { RADIANS_PER_DEGREE } from '../../../shared/utils/units';
+import { convertPolarToPoint } from '../../traffic/utils/screenGeometry';
 import {
   BANK_TICK_LENGTH,
   type HorizonGeometry,
@@ -18,8 +18,8 @@ const TICK_BANKS_DEG = [10, 20, 30, 45, 60].flatMap(bankDeg => [
 ]);
 
 function formatPoint(bankDeg: number, radius: number): string {
-  const bankRad = bankDeg * RADIANS_PER_DEGREE;
-  return `${radius * Math.sin(bankRad)},${-radius * Math.cos(bankRad)}`;
+  const { x, y } = convertPolarToPoint(bankDeg, radius);
+  return `${x},${y}`;
 }
 
 function Scale({ geometry: { bankRadius } }: { geometry: HorizonGeometry }) {

@@ -1,6 +1,6 @@
 import { computeTurnDeg } from '../../../shared/utils/angles';
 import { computeBearingDeg } from '../../../shared/utils/geodesy';
-import { clampNumber } from '../../../shared/utils/math';
+import { clampNumber, interpolateLinear } from '../../../shared/utils/math';
 import { MS_PER_MINUTE } from '../../../shared/utils/units';
 import type { TrackSample } from './flight';
 
@@ -28,7 +28,7 @@ function interpolateValue(
   if (from === null || to === null) {
     return fraction < 0.5 ? from : to;
   }
-  return from + (to - from) * fraction;
+  return interpolateLinear(from, to, fraction);
 }
 
 /** The aircraft at `epochMs`, clamped to the track. `points` has two or more, in order of time. */
@@ -43,7 +43,7 @@ export function interpolateTrack(
   const fraction = to.t > from.t ? (t - from.t) / (to.t - from.t) : 0;
   return {
     t,
-    lat: from.lat + (to.lat - from.lat) * fraction,
+    lat: interpolateLinear(from.lat, to.lat, fraction),
     lon: from.lon + computeTurnDeg(from.lon, to.lon) * fraction,
     altFt: interpolateValue(from.altFt, to.altFt, fraction),
     gsKt: interpolateValue(from.gsKt, to.gsKt, fraction),
